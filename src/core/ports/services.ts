@@ -1,0 +1,17 @@
+import type { Clock, Stop, Visibility } from './device';
+import type { FileInbox } from './files';
+import type { Compass, LocationSource } from './location';
+import type { Sql } from './sql';
+
+/** Everything that the app needs from the device. An entry point builds one. */
+export interface Services {
+  openDatabase(): Promise<Sql>;
+  newId(): string;
+  clock: Clock;
+  visibility: Visibility;
+  keepAwake(): Stop;
+  location: LocationSource;
+  compass: Compass;
+  askToNotify(): Promise<void>;
+  inbox: FileInbox;
+}
