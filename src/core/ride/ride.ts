@@ -1,0 +1,90 @@
+import type { Approach } from './approach';
+import type { AccurateFix } from './fix';
+
+export type PauseReason = 'user' | 'background' | 'interrupted';
+
+/** What the rules remember from one fix to the next. A pause forgets all of it. */
+export interface Trace {
+  lastAccepted: AccurateFix | null;
+  /** Where distance was last added. */
+  lastCounted: AccurateFix | null;
+  /** Fixes in a row that agree with each other and not with `lastAccepted`. */
+  dissenters: AccurateFix[];
+  approach: Approach | null;
+}
+
+export const NO_TRACE: Trace = {
+  lastAccepted: null,
+  lastCounted: null,
+  dissenters: [],
+  approach: null,
+};
+
+export interface Ride {
+  id: string;
+  roadbookId: string;
+  state: 'active' | 'paused' | 'finished' | 'discarded';
+  pauseReason: PauseReason | null;
+  startedAt: number;
+  endedAt: number | null;
+  /** When the ride last started or resumed. */
+  runningSince: number;
+  /** The time ridden before `runningSince`. */
+  bankedMs: number;
+  /** Counts the unbroken stretches of the path. Nothing is drawn or measured between two. */
+  stretch: number;
+  /** The time of the newest fix seen, accurate or not. */
+  lastFixAt: number | null;
+  activeWaypointSeq: number;
+  /** The roadbook's count at the start, so that a later edit does not rewrite the ride. */
+  waypointTotal: number;
+  reachedSeqs: number[];
+  /** The user went back to a reached waypoint, and has not left its radius yet. */
+  mustLeaveFirst: boolean;
+  /** The finish lies on a place where the ride has already been, as on a loop. */
+  hasVisitedFinish: boolean;
+  distanceDoneM: number;
+  maxSpeedMs: number;
+  trace: Trace;
+}
+
+type RidePlan = Pick<Ride, 'id' | 'roadbookId' | 'startedAt' | 'waypointTotal'>;
+
+export function newRide(plan: RidePlan): Ride {
+  return {
+    ...plan,
+    state: 'active',
+    pauseReason: null,
+    endedAt: null,
+    runningSince: plan.startedAt,
+    bankedMs: 0,
+    stretch: 0,
+    lastFixAt: null,
+    activeWaypointSeq: 0,
+    reachedSeqs: [],
+    mustLeaveFirst: false,
+    hasVisitedFinish: false,
+    distanceDoneM: 0,
+    maxSpeedMs: 0,
+    trace: NO_TRACE,
+  };
+}
+
+/** A paused ride is still under way: it keeps its roadbook, and no other can start. */
+export function isUnderWay(ride: Ride): boolean {
+  return ride.state === 'active' || ride.state === 'paused';
+}
+
+export function isComplete(ride: Ride): boolean {
+  return ride.reachedSeqs.includes(ride.waypointTotal - 1);
+}
+
+/** Leaves paused time out. */
+export function elapsedMs(ride: Ride, now: number): number {
+  return ride.bankedMs + (ride.state === 'active' ? Math.max(0, now - ride.runningSince) : 0);
+}
+
+/** For a ride that has ended, when all of its time is banked. */
+export function averageSpeedMs(ride: Ride): number | null {
+  return ride.bankedMs > 0 ? ride.distanceDoneM / (ride.bankedMs / 1000) : null;
+}
