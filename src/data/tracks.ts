@@ -1,0 +1,28 @@
+import type { Line } from '@core/geo/position';
+import type { Sql } from '@core/ports/sql';
+import { outlinePieces } from '@core/roadbook/outline';
+
+/** Each table is filled from one JSON text, in place of a native call a row. */
+export async function insertTrack(sql: Sql, roadbookId: string, track: Line[]): Promise<void> {
+  await sql.run(
+    `INSERT INTO trackPoints (roadbookId, segment, seq, lat, lon)
+     SELECT ?, segment.key, point.key, point.value ->> 'lat', point.value ->> 'lon'
+     FROM json_each(?) AS segment, json_each(segment.value) AS point`,
+    [roadbookId, JSON.stringify(track)],
+  );
+  await sql.run(
+    `INSERT INTO outlinePieces (roadbookId, seq, lat, lon, radiusM, line)
+     SELECT ?, key, value ->> 'lat', value ->> 'lon', value ->> 'radiusM', value -> 'line'
+     FROM json_each(?)`,
+    [roadbookId, JSON.stringify(outlinePieces(track))],
+  );
+}
+
+export async function readOutline(sql: Sql, roadbookId: string): Promise<Line[]> {
+  const query = 'SELECT line FROM outlinePieces WHERE roadbookId = ? ORDER BY seq';
+  return parseLines(await sql.all(query, [roadbookId]));
+}
+
+export function parseLines(rows: { line: string }[]): Line[] {
+  return rows.map((row) => JSON.parse(row.line) as Line);
+}

@@ -1,0 +1,39 @@
+import type { Services } from '@core/ports/services';
+import { createDatabase } from '@data/database';
+
+import { createLibrary } from './library';
+import { createLocationAccess } from './locationAccess';
+import { createRevision } from './revision';
+import { createRideSession } from './ride/session';
+import { createRideLog } from './rideLog';
+import { createPreferences } from './settings';
+
+/** Builds every store and workflow. It needs no React tree: Android may start the app with none. */
+export function createApp(services: Services) {
+  const database = createDatabase(services.openDatabase);
+  const revision = createRevision(database);
+  const settings = createPreferences(database);
+  const access = createLocationAccess(services);
+  const ride = createRideSession({ services, database, revision, settings, access });
+
+  services.location.handleBackgroundFixes(ride.receiveBackgroundFixes);
+
+  return {
+    services,
+    database,
+    revision,
+    settings,
+    access,
+    ride,
+    library: createLibrary(services, database, revision),
+    rideLog: createRideLog(database, revision, ride.store),
+
+    /** Loads what the first screen needs. After a failure it can be called again. */
+    async open(): Promise<void> {
+      await settings.load();
+      await ride.recover();
+    },
+  };
+}
+
+export type App = ReturnType<typeof createApp>;

@@ -1,0 +1,88 @@
+import * as fc from 'fast-check';
+
+import { at, fixAt, place, roadbook, travel } from '@dev/samples/terrain';
+import { restart, startRide, storedRide } from '@dev/testing/headless';
+
+const postsEvery = (gapM, count) =>
+  roadbook(Array.from({ length: count }, (_, index) => place('Post', index * gapM, 0)));
+
+it('spends the same few statements on a late fix as on an early one', async () => {
+  const { phone } = await startRide({ roadbooks: [postsEvery(100, 2000)] });
+  const fixes = travel([at(0, 0), at(3000, 0)], { startAt: phone.clock.now() });
+  const costOf = (fix) => phone.sqlite.statementsDuring(() => phone.location.toTask([fix]));
+
+  const early = await costOf(fixes[0]);
+  await phone.location.toTask(fixes.slice(1, -1));
+  const late = await costOf(fixes.at(-1));
+
+  expect(late).toEqual(early);
+  expect(late.length).toBeLessThan(10);
+});
+
+it('keeps up with dense waypoints at speed under energy saver', async () => {
+  const { phone } = await startRide({ roadbooks: [postsEvery(10, 300)] });
+  const pace = { startAt: phone.clock.now(), speedMs: 35, everyS: 25 };
+
+  await phone.location.toTask(travel([at(0, 0), at(3000, 0)], pace));
+
+  expect((await storedRide(phone)).reachedSeqs).toHaveLength(300);
+});
+
+it('sorts a batch by time', async () => {
+  const { phone } = await startRide();
+
+  await phone.location.toTask(
+    travel([at(0, 0), at(500, 0)], { startAt: phone.clock.now() }).reverse(),
+  );
+
+  expect((await storedRide(phone)).distanceDoneM).toBeCloseTo(500, 0);
+});
+
+it('stores the fixes of a failed write with the next batch', async () => {
+  const { phone } = await startRide();
+  const startAt = phone.clock.now();
+  phone.sqlite.failOn(/INTO rideFixes/);
+  await phone.location.toTask([fixAt(at(0, 0), startAt)]);
+
+  phone.sqlite.failOn(null);
+  await phone.location.toTask([fixAt(at(200, 0), startAt + 60_000)]);
+
+  expect(phone.sqlite.count('rideFixes')).toBe(2);
+});
+
+it('gives the same ride however fixes are repeated, batched or cut by restarts', async () => {
+  const waypoints = [0, 150, 300, 450, 600, 5000].map((east) =>
+    place('Post', east, east === 150 ? 60 : 0),
+  );
+  const jolt = fc.record({
+    northM: fc.oneof({ weight: 9, arbitrary: fc.integer({ min: -8, max: 8 }) }, fc.constant(4000)),
+    accuracyM: fc.constantFrom(4, 6, 12, 60),
+    speedMs: fc.constantFrom(null, 0, 4, 4),
+    then: fc.constantFrom('wait', 'deliver', 'repeat', 'restart'),
+  });
+
+  async function outcome(jolts, isDisturbed) {
+    const { phone } = await startRide({ roadbooks: [roadbook(waypoints)] });
+    const startAt = phone.clock.now();
+    let batch = [];
+    for (const [index, { northM, accuracyM, speedMs, then }] of jolts.entries()) {
+      batch.push(fixAt(at(index * 20, northM), startAt + index * 5000, { accuracyM, speedMs }));
+      if (!isDisturbed || then === 'wait') continue;
+      await phone.location.toTask(batch);
+      if (then !== 'repeat') batch = [];
+      if (then === 'restart') await restart(phone).open();
+    }
+    await phone.location.toTask(batch);
+    const { id, roadbookId, ...ride } = await storedRide(phone);
+    return { ride, fixCount: phone.sqlite.count('rideFixes') };
+  }
+
+  const holds = fc.asyncProperty(
+    fc.array(jolt, { minLength: 35, maxLength: 35 }),
+    async (jolts) => {
+      expect(await outcome(jolts, true)).toEqual(await outcome(jolts, false));
+    },
+  );
+
+  await fc.assert(holds, { seed: 3, numRuns: 30 });
+});
