@@ -1,0 +1,23 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '@core/ports/services';
+
+import { compass } from './compass';
+import { fileInbox } from './fileInbox';
+import { keepAwake } from './keepAwake';
+import { locationSource } from './location';
+import { askToNotify } from './notifications';
+import { openSqlite, privateDirectory } from './sqlite';
+import { visibility } from './visibility';
+
+export const deviceServices: Services = {
+  openDatabase: () => openSqlite('waybead.db', privateDirectory()),
+  newId: randomUUID,
+  clock: { now: Date.now },
+  visibility,
+  keepAwake,
+  location: locationSource,
+  compass,
+  askToNotify,
+  inbox: fileInbox,
+};
