@@ -1,0 +1,47 @@
+import { ScrollView } from 'react-native';
+
+import { Button } from './Button';
+import { Row } from './layout';
+import { pagePadding } from './Screen';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  text: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** The action cannot be undone. */
+  destructive?: boolean;
+  onConfirm: () => void;
+  /** Called on either answer. */
+  onClose: () => void;
+}
+
+export function Confirm(props: Props) {
+  const { visible, title, text, confirmLabel, cancelLabel = 'Cancel', destructive } = props;
+  const { onConfirm, onClose } = props;
+
+  function confirm(): void {
+    onClose();
+    onConfirm();
+  }
+
+  return (
+    <Sheet visible={visible} title={title} onClose={onClose}>
+      <ScrollView contentContainerStyle={pagePadding}>
+        <Text tone="textSoft">{text}</Text>
+        <Row gap="m">
+          <Button fill label={cancelLabel} onPress={onClose} />
+          <Button
+            fill
+            kind={destructive ? 'danger' : 'filled'}
+            label={confirmLabel}
+            onPress={confirm}
+          />
+        </Row>
+      </ScrollView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,21 @@
+import type { Place } from '@core/roadbook/roadbook';
+
+import { Column } from './layout';
+import { Text } from './Text';
+
+/** A waypoint's description and comments, in full. */
+export function WaypointNotes({ place: { description, comments } }: { place: Place }) {
+  return (
+    <>
+      {description !== '' && <Text>{description}</Text>}
+      {comments !== '' && comments !== description && (
+        <Column>
+          <Text variant="label" tone="textSoft">
+            Comments
+          </Text>
+          <Text>{comments}</Text>
+        </Column>
+      )}
+    </>
+  );
+}
