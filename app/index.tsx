@@ -1,0 +1,1 @@
+export { RoadbooksScreen as default } from '@features/roadbooks/RoadbooksScreen';

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+
+import type { Roadbook } from '@core/roadbook/roadbook';
+import { useApp } from '@state/context';
+import type { Action } from '@state/useAction';
+import { useRiddenRoadbookId } from '@state/useRiddenRoadbookId';
+import type { RowAction } from '@ui/ActionRow';
+import { Menu } from '@ui/Menu';
+import { ConfirmDelete, RideUnderWay } from '@ui/RoadbookSheets';
+import { RoundButton } from '@ui/RoundButton';
+import { useSheet } from '@ui/useSheet';
+
+export function RoadbookActions({ roadbook, action }: { roadbook: Roadbook; action: Action }) {
+  const { id, name } = roadbook;
+  const { library } = useApp();
+  const isRidden = useRiddenRoadbookId() === id;
+  const menu = useSheet();
+  const deletion = useSheet();
+  const refusal = useSheet();
+
+  const remove = () =>
+    action.run('The roadbook was not deleted.', async () => {
+      await library.remove(id);
+      router.back();
+    });
+
+  const actions: RowAction[] = [
+    {
+      icon: 'trash-can-outline',
+      label: 'Delete roadbook',
+      destructive: true,
+      onPress: isRidden ? refusal.open : deletion.open,
+    },
+  ];
+
+  return (
+    <>
+      <RoundButton icon="dots-vertical" label="More actions" onPress={menu.open} />
+      <Menu {...menu.props} title={name} actions={actions} />
+      <ConfirmDelete {...deletion.props} name={name} onConfirm={remove} />
+      <RideUnderWay
+        {...refusal.props}
+        refused="edit or delete its roadbook"
+        onConfirm={() => router.push('/ride')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+
+import { distanceMeasure, shareMeasure, speedMeasure } from '@core/units/measures';
+import { Bar } from '@ui/Bar';
+import { Column, Rule } from '@ui/layout';
+import { Reading, ReadingRow } from '@ui/Reading';
+import { space } from '@ui/theme/tokens';
+
+import type { Instruments } from './instruments';
+
+export function MeasuresModule({ ride, guidance, freshFix, units }: Instruments) {
+  return (
+    <Column fill>
+      <ReadingRow fill>
+        <Reading
+          size="hero"
+          label="To waypoint"
+          measure={distanceMeasure(guidance.toWaypointM, units)}
+        />
+      </ReadingRow>
+      <Rule />
+      <ReadingRow fill>
+        <Reading label="Leg" measure={distanceMeasure(guidance.legM, units)} />
+        <Reading label="Speed" measure={speedMeasure(freshFix?.speedMs ?? null, units)} />
+      </ReadingRow>
+      <Rule />
+      <ReadingRow fill>
+        <Reading label="Done" measure={distanceMeasure(ride.distanceDoneM, units)} />
+        <Reading label="Of total" measure={shareMeasure(guidance.shareDone)}>
+          <Column style={styles.bar}>
+            <Bar share={guidance.shareDone ?? 0} />
+          </Column>
+        </Reading>
+      </ReadingRow>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { marginHorizontal: space.gutter, marginTop: space.xs } });

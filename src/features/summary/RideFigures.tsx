@@ -1,0 +1,43 @@
+import { ScrollView, useWindowDimensions } from 'react-native';
+
+import { averageSpeedMs } from '@core/ride/ride';
+import { distanceMeasure, durationMeasure, speedMeasure } from '@core/units/measures';
+import { dateText } from '@core/units/words';
+import { useUnits } from '@state/context';
+import type { RideSummary } from '@state/rideLog';
+import { Card, Rule } from '@ui/layout';
+import { Reading, ReadingRow } from '@ui/Reading';
+import { RouteSketch } from '@ui/RouteSketch';
+import { pagePadding } from '@ui/Screen';
+import { Text } from '@ui/Text';
+import { space } from '@ui/theme/tokens';
+
+const SKETCH_SHARE_OF_HEIGHT = 0.24;
+
+export function RideFigures({ summary: { ride, roadbookName, sketch } }: { summary: RideSummary }) {
+  const units = useUnits();
+  const { height } = useWindowDimensions();
+  const reached = { value: `${ride.reachedSeqs.length} / ${ride.waypointTotal}`, unit: '' };
+  return (
+    <ScrollView contentContainerStyle={pagePadding}>
+      <Text tone="textSoft">{`${roadbookName} · ${dateText(ride.startedAt)}`}</Text>
+      <RouteSketch sketch={sketch} height={height * SKETCH_SHARE_OF_HEIGHT} wide />
+      <Reading
+        size={ride.waypointTotal < 100 ? 'hero' : 'reading'}
+        label="Waypoints reached"
+        measure={reached}
+      />
+      <Card gap="s" style={{ padding: space.s }}>
+        <ReadingRow>
+          <Reading label="Time" measure={durationMeasure(ride.bankedMs)} />
+          <Reading label="Distance" measure={distanceMeasure(ride.distanceDoneM, units)} />
+        </ReadingRow>
+        <Rule />
+        <ReadingRow>
+          <Reading label="Average" measure={speedMeasure(averageSpeedMs(ride), units)} />
+          <Reading label="Top speed" measure={speedMeasure(ride.maxSpeedMs, units)} />
+        </ReadingRow>
+      </Card>
+    </ScrollView>
+  );
+}
