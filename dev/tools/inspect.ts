@@ -1,0 +1,28 @@
+import { parseArgs } from 'node:util';
+
+import { previewImport } from '@core/formats/previewImport';
+import { countPoints } from '@core/geo/position';
+import { DEFAULT_SETTINGS } from '@core/settings';
+import { fileOf } from '@dev/standIns/files';
+
+import { printEach } from './eachFile';
+
+const { positionals } = parseArgs({ allowPositionals: true });
+
+/** What Import would save if the user changed nothing. */
+async function inspect(bytes: Buffer, fileName: string): Promise<object> {
+  const preview = await previewImport(fileOf(fileName, bytes), DEFAULT_SETTINGS.units);
+  if (!preview.ok) return { error: preview.message };
+
+  const [{ content, totalDistanceM, notices }] = preview.value.choices;
+  return {
+    name: content.name,
+    totalDistanceM,
+    trackPointCount: countPoints(content.track),
+    choices: preview.value.choices.map((choice) => choice.label),
+    notices,
+    waypoints: content.waypoints,
+  };
+}
+
+void printEach(positionals, inspect);
