@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { FileInbox } from '@core/ports/files';
+import type { FileInbox, FileOutbox, GpxFile } from '@core/ports/files';
 import type { Services } from '@core/ports/services';
 
 const inbox: FileInbox = {
@@ -16,5 +16,20 @@ const inbox: FileInbox = {
   listTransferred: async () => [],
 };
 
+function download({ baseName, text }: GpxFile): string {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text]));
+  link.download = `${baseName}.gpx`;
+  link.click();
+  return link.download;
+}
+
+const outbox: FileOutbox = {
+  share: async (file) => void download(file),
+  mail: async (file) => void download(file),
+  saveToFolder: async (file) => download(file),
+  saveForComputer: null,
+};
+
 /** In place of what a browser lacks. */
-export const browserServices = { inbox } satisfies Partial<Services>;
+export const browserServices = { inbox, outbox } satisfies Partial<Services>;

@@ -1,13 +1,13 @@
-import { strToU8 } from 'fflate';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
-import type { FileInbox, IncomingFile } from '@core/ports/files';
+import type { FileInbox, FileOutbox, GpxFile, IncomingFile } from '@core/ports/files';
 
 export function fileOf(name: string, content: string | Uint8Array): IncomingFile {
-  const bytes = typeof content === 'string' ? strToU8(content) : content;
+  const bytes = typeof content === 'string' ? utf8fromStringLoose(content) : content;
   return { name, sizeBytes: bytes.length, read: async () => bytes };
 }
 
-/** Files that a test puts where the app will look for them. */
+/** Files that a test puts where the app will look for them, and those that the app sends out. */
 export function createFiles() {
   const files = {
     /** What the user chooses in the picker. */
@@ -15,6 +15,7 @@ export function createFiles() {
     launchLink: null as string | null,
     byLink: new Map<string, IncomingFile>(),
     transferred: [] as IncomingFile[],
+    sent: [] as (GpxFile & { by: keyof FileOutbox })[],
   };
 
   const inbox: FileInbox = {
@@ -28,5 +29,17 @@ export function createFiles() {
     listTransferred: async () => files.transferred,
   };
 
-  return { files, services: { inbox } };
+  function send(by: keyof FileOutbox, file: GpxFile): string {
+    files.sent.push({ ...file, by });
+    return `${file.baseName}.gpx`;
+  }
+
+  const outbox: FileOutbox = {
+    share: async (file) => void send('share', file),
+    mail: async (file) => void send('mail', file),
+    saveToFolder: async (file) => send('saveToFolder', file),
+    saveForComputer: async (file) => send('saveForComputer', file),
+  };
+
+  return { files, services: { inbox, outbox } };
 }

@@ -1,13 +1,17 @@
 import { parseArgs } from 'node:util';
 
 import { previewImport } from '@core/formats/previewImport';
+import { roadbookToGpx } from '@core/formats/writeGpx';
 import { countPoints } from '@core/geo/position';
 import { DEFAULT_SETTINGS } from '@core/settings';
 import { fileOf } from '@dev/standIns/files';
 
 import { printEach } from './eachFile';
 
-const { positionals } = parseArgs({ allowPositionals: true });
+const { values: flags, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { gpx: { type: 'boolean' } },
+});
 
 /** What Import would save if the user changed nothing. */
 async function inspect(bytes: Buffer, fileName: string): Promise<object> {
@@ -22,6 +26,7 @@ async function inspect(bytes: Buffer, fileName: string): Promise<object> {
     choices: preview.value.choices.map((choice) => choice.label),
     notices,
     waypoints: content.waypoints,
+    ...(flags.gpx && { gpx: roadbookToGpx(content).text }),
   };
 }
 

@@ -26,3 +26,11 @@ export async function readOutline(sql: Sql, roadbookId: string): Promise<Line[]>
 export function parseLines(rows: { line: string }[]): Line[] {
   return rows.map((row) => JSON.parse(row.line) as Line);
 }
+
+/** Every point, for an export. A segment comes as one JSON text, in place of a row a point. */
+export async function readTrack(sql: Sql, roadbookId: string): Promise<Line[]> {
+  const query = `
+    SELECT json_group_array(json_object('lat', lat, 'lon', lon) ORDER BY seq) AS line
+    FROM trackPoints WHERE roadbookId = ? GROUP BY segment ORDER BY segment`;
+  return parseLines(await sql.all(query, [roadbookId]));
+}

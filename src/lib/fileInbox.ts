@@ -15,6 +15,13 @@ function toIncomingCopy(file: File, name: string): IncomingFile {
   return { ...toIncoming(file, name), release: () => file.delete() };
 }
 
+/** iOS copies an opened file there, and may spell its path with or without `/private`. */
+function isInInbox(file: File): boolean {
+  const plain = ({ uri }: Directory) => uri.replace('file:///private/', 'file:///');
+  const inbox = new Directory(Paths.document, 'Inbox');
+  return file.uri.startsWith('file:') && plain(file.parentDirectory) === plain(inbox);
+}
+
 function sharedUri(): string {
   const [payload] = getSharedPayloads();
   if (!payload) throw new Error('The other app shared no file.');
@@ -38,10 +45,7 @@ export const fileInbox: FileInbox = {
 
   async open(link) {
     const file = new File(isShareLink(link) ? sharedUri() : link);
-    const isInboxCopy = /\/Documents\/Inbox\/[^/]+$/.test(link) && link.startsWith('file:');
-    return isInboxCopy
-      ? toIncomingCopy(new File(new Directory(Paths.document, 'Inbox'), file.name), file.name)
-      : toIncoming(file, displayName(file));
+    return isInInbox(file) ? toIncomingCopy(file, file.name) : toIncoming(file, displayName(file));
   },
 
   async listTransferred() {

@@ -4,6 +4,7 @@ import type { Services } from '@core/ports/services';
 
 import { compass } from './compass';
 import { fileInbox } from './fileInbox';
+import { fileOutbox } from './fileOutbox';
 import { keepAwake } from './keepAwake';
 import { locationSource } from './location';
 import { askToNotify } from './notifications';
@@ -20,4 +21,5 @@ export const deviceServices: Services = {
   compass,
   askToNotify,
   inbox: fileInbox,
+  outbox: fileOutbox,
 };

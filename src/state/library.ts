@@ -1,3 +1,4 @@
+import { roadbookToGpx } from '@core/formats/writeGpx';
 import type { Line } from '@core/geo/position';
 import { sketchOf } from '@core/geo/sketch';
 import { lengthM } from '@core/geo/sphere';
@@ -8,7 +9,7 @@ import type { Roadbook, RoadbookContent, SourceFormat, Waypoint } from '@core/ro
 import type { Database } from '@data/database';
 import { findCurrentRide } from '@data/rides';
 import { deleteRoadbook, listRoadbooks, readRoadbook, writeRoadbook } from '@data/roadbooks';
-import { insertTrack, readOutline } from '@data/tracks';
+import { insertTrack, readOutline, readTrack } from '@data/tracks';
 import { listWaypoints, replaceWaypoints } from '@data/waypoints';
 
 import type { Revision } from './revision';
@@ -27,6 +28,12 @@ export async function readRoute(sql: Sql, id: string): Promise<Route> {
     waypoints: await listWaypoints(sql, id),
     outline: await readOutline(sql, id),
   };
+}
+
+async function readContent(sql: Sql, id: string): Promise<RoadbookContent> {
+  const { name, description } = await readRoadbook(sql, id);
+  const waypoints = await listWaypoints(sql, id);
+  return { name, description, waypoints, track: await readTrack(sql, id) };
 }
 
 /** Stores the waypoints with the count, distance and thumbnail that follow from them. */
@@ -60,6 +67,8 @@ export function createLibrary({ newId, clock }: Services, database: Database, re
     list: () => database.read(listRoadbooks),
 
     readRoute: (id: string) => database.read((sql) => readRoute(sql, id)),
+
+    exportGpx: (id: string) => database.read((sql) => readContent(sql, id)).then(roadbookToGpx),
 
     /** Resolves to the new roadbook's id. */
     async add(content: RoadbookContent, sourceFormat: SourceFormat): Promise<string> {

@@ -14,7 +14,13 @@ const FIRST_PASS_M = 5;
 /** A bend this close to one of the file's own places would only repeat it. */
 const SAME_SPOT_M = 5;
 
-/** Waypoints at a track's start, bends and end, with `places` set in along it. */
+/** The longest track can always be brought down to this many bends. */
+const MIN_ROOM_FOR_BENDS = 50;
+
+/**
+ * Waypoints at a track's start, bends and end, with `places` set in along it.
+ * Null when those places leave no room for the bends.
+ */
 export function followTrack(segments: Line[], places: Place[]) {
   const outline = simplifyLine(segments.flat(), FIRST_PASS_M);
   let toleranceM = BEND_TOLERANCE_M;
@@ -23,7 +29,10 @@ export function followTrack(segments: Line[], places: Place[]) {
   let bends = findBends();
   const nearby = locateAll(places, bends).filter(({ gapM }) => gapM <= MAX_DETOUR_M);
   const kept = nearby.map(({ place }) => place);
-  while (bends.length > 2 && bends.length + kept.length > MAX_WAYPOINTS) {
+  const room = MAX_WAYPOINTS - kept.length;
+  if (room < Math.min(bends.length, MIN_ROOM_FOR_BENDS)) return null;
+
+  while (bends.length > room) {
     toleranceM *= 1.5;
     bends = findBends();
   }

@@ -5,7 +5,7 @@ import { countPoints } from '@core/geo/position';
 import { lengthM } from '@core/geo/sphere';
 import type { IncomingFile } from '@core/ports/files';
 import { accept, refuse, type Refusal, type Result } from '@core/result';
-import { onOneLine, shorten } from '@core/roadbook/names';
+import { fitName, onOneLine } from '@core/roadbook/names';
 import {
   defaultWaypointName,
   MAX_ROADBOOK_NAME_LENGTH,
@@ -55,9 +55,8 @@ export async function previewImport(
   const [first, ...others] = readingsOf(file).map((reading, index): ImportChoice => ({
     label: onOneLine(reading.label),
     content: {
-      name: roadbookName(file, reading, index === 0, incoming.name),
-      description: withFullName(file.description, file.name, MAX_ROADBOOK_NAME_LENGTH),
-      waypoints: reading.waypoints.map(fitName),
+      ...roadbookWords(file, reading, index === 0, incoming.name),
+      waypoints: reading.waypoints.map(withFittingName),
       track: reading.track,
     },
     totalDistanceM: lengthM(reading.waypoints),
@@ -67,13 +66,17 @@ export async function previewImport(
   return accept({ fileName: incoming.name, format: file.format, choices: [first, ...others] });
 }
 
+export function decodeText(bytes: Uint8Array): string {
+  const encoding = getEncoding(bytes, { defaultEncoding: 'utf-8', maxBytes: 100 });
+  return new TextDecoder(encoding).decode(bytes);
+}
+
 /** The content decides the format: other apps hand files over under any name and type. */
 function parseRouteFile(bytes: Uint8Array): Result<RouteFile> {
   const unpacked = isZip(bytes) ? unpackRouteFile(bytes) : accept(bytes);
   if (!unpacked.ok) return unpacked;
 
-  const encoding = getEncoding(unpacked.value, { defaultEncoding: 'utf-8', maxBytes: 100 });
-  const root = parseXml(new TextDecoder(encoding).decode(unpacked.value));
+  const root = parseXml(decodeText(unpacked.value));
   if (!root.ok) return root;
 
   if (root.value.tag === 'gpx') return accept(readGpx(root.value));
@@ -83,12 +86,15 @@ function parseRouteFile(bytes: Uint8Array): Result<RouteFile> {
 
 function checkLimits({ places, routes, tracks }: RouteFile): Refusal | null {
   if (places.length > MAX_WAYPOINTS) return tooMany('waypoint', places.length, MAX_WAYPOINTS);
-  const routesDrawn = routes.filter(
-    (route) => tracks.length === 0 || route.places.length > MAX_WAYPOINTS,
+  // A reading draws either the tracks with the routes that count as tracks, or the routes.
+  const longRoutes = routes.filter((route) => route.places.length > MAX_WAYPOINTS);
+  const count = Math.max(
+    countPoints([
+      ...tracks.flatMap((track) => track.segments),
+      ...longRoutes.map(({ shape }) => shape),
+    ]),
+    countPoints(routes.map(({ shape }) => shape)),
   );
-  const count =
-    countPoints(tracks.flatMap((track) => track.segments)) +
-    countPoints(routesDrawn.map((route) => route.shape));
   return count > MAX_TRACK_POINTS ? tooMany('track point', count, MAX_TRACK_POINTS) : null;
 }
 
@@ -100,26 +106,16 @@ function whyEmpty(file: RouteFile): string {
   return 'This file has no points, routes or tracks.';
 }
 
-function roadbookName(file: RouteFile, reading: Reading, isDefault: boolean, fileName: string) {
+function roadbookWords(file: RouteFile, reading: Reading, isDefault: boolean, fileName: string) {
   // Someone who picks one route out of a file wants that route's name.
   const chosenPart = isDefault ? '' : reading.partName;
   const parts = [...file.routes, ...file.tracks].map((part) => part.name);
   const names = [chosenPart, file.name, ...parts, fileName.replace(/\.\w+$/, '')];
   const name = names.map(onOneLine).find((each) => each !== '') ?? 'Roadbook';
-  return shorten(name, MAX_ROADBOOK_NAME_LENGTH);
+  return fitName(name, file.description, MAX_ROADBOOK_NAME_LENGTH);
 }
 
-function fitName(place: Place, seq: number): Place {
+function withFittingName(place: Place, seq: number): Place {
   const name = onOneLine(place.name) || defaultWaypointName(seq);
-  return {
-    ...place,
-    name: shorten(name, MAX_WAYPOINT_NAME_LENGTH),
-    description: withFullName(place.description, name, MAX_WAYPOINT_NAME_LENGTH),
-  };
-}
-
-/** Keeps the whole of a name that has to be shortened. */
-function withFullName(description: string, name: string, maxLength: number): string {
-  const isSafe = name.length <= maxLength || description.includes(name);
-  return isSafe ? description : `${name}\n\n${description}`.trim();
+  return { ...place, ...fitName(name, place.description, MAX_WAYPOINT_NAME_LENGTH) };
 }

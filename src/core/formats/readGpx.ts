@@ -3,7 +3,13 @@ import type { Place } from '@core/roadbook/roadbook';
 
 import { createSieve, readElevationM, readNumber, trackIfAny } from './routeFile';
 import type { Route, RouteFile, Sieve, Track } from './routeFile';
-import { childNamed, childrenNamed, childText, descendantsNamed, type XmlElement } from './xml';
+import {
+  childNamed,
+  childrenNamed,
+  childText,
+  descendantsNamed,
+  type XmlElement,
+} from './xmlElement';
 
 export function readGpx(gpx: XmlElement): RouteFile {
   const sieve = createSieve();

@@ -4,7 +4,7 @@ import type { Place } from '@core/roadbook/roadbook';
 import { plainText } from './plainText';
 import { createSieve, readElevationM, readNumber, trackIfAny } from './routeFile';
 import type { PlaceGroup, RouteFile, Sieve } from './routeFile';
-import { childNamed, childText, descendantsNamed, textOf, type XmlElement } from './xml';
+import { childNamed, childText, descendantsNamed, textOf, type XmlElement } from './xmlElement';
 
 const GEOMETRIES = ['Point', 'LineString', 'Track', 'LinearRing', 'Model'];
 

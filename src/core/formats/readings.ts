@@ -34,7 +34,7 @@ export function readingsOf(file: RouteFile): Reading[] {
     return { label, partName, waypoints, track, unusedPlaceCount, bends: null };
   }
 
-  function alongRoutes(label: string, partName: string, chosen: Route[]): Reading {
+  function alongRoutes(label: string, partName: string, chosen: Route[]): Reading | null {
     const places = chosen.flatMap((route) => route.places);
     const shapes = chosen.map((route) => route.shape);
     if (places.length > MAX_WAYPOINTS) return alongTrack(label, partName, shapes, file.places);
@@ -42,7 +42,7 @@ export function readingsOf(file: RouteFile): Reading[] {
     return listed(label, partName, places, isShaped && drawn.length === 0 ? shapes : drawn);
   }
 
-  const readings: Reading[] = [];
+  const readings: (Reading | null)[] = [];
   if (file.places.length > 0) {
     const track = file.tracks.length > 0 ? drawn : file.routes.map((route) => route.shape);
     readings.push(listed('All waypoints', '', file.places, track));
@@ -59,15 +59,22 @@ export function readingsOf(file: RouteFile): Reading[] {
     const label = partLabel('Follow the track', track, tracks);
     readings.push(alongTrack(label, track.name, track.segments, file.places));
   }
-  return readings.filter((reading) => reading.waypoints.length <= MAX_WAYPOINTS);
+  return readings.filter((reading) => reading !== null);
 }
 
 function asTrack({ name, shape }: Route): Track {
   return { name, segments: [shape] };
 }
 
-function alongTrack(label: string, partName: string, track: Line[], places: Place[]): Reading {
-  const { waypoints, toleranceM, keptPlaceCount } = followTrack(track, places);
+function alongTrack(
+  label: string,
+  partName: string,
+  track: Line[],
+  places: Place[],
+): Reading | null {
+  const followed = followTrack(track, places);
+  if (!followed) return null;
+  const { waypoints, toleranceM, keptPlaceCount } = followed;
   const unusedPlaceCount = places.length - keptPlaceCount;
   const bends = { toleranceM, gapsM: gapsM(track) };
   return { label, partName, waypoints, track, unusedPlaceCount, bends };

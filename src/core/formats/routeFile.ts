@@ -38,9 +38,12 @@ export function readNumber(text: string | undefined): number {
   return text?.trim() ? Number(text.replace(',', '.')) : NaN;
 }
 
+/** Garmin writes 1e25 for "unknown". */
+const MAX_ELEVATION_M = 100_000;
+
 export function readElevationM(text: string | undefined): number | null {
   const elevationM = readNumber(text);
-  return Number.isFinite(elevationM) ? elevationM : null;
+  return Math.abs(elevationM) <= MAX_ELEVATION_M ? elevationM : null;
 }
 
 /** Filters out points with no valid position, and counts them so that the preview can say so. */

@@ -1,5 +1,5 @@
 import type { Clock, Stop, Visibility } from './device';
-import type { FileInbox } from './files';
+import type { FileInbox, FileOutbox } from './files';
 import type { Compass, LocationSource } from './location';
 import type { Sql } from './sql';
 
@@ -14,4 +14,5 @@ export interface Services {
   compass: Compass;
   askToNotify(): Promise<void>;
   inbox: FileInbox;
+  outbox: FileOutbox;
 }

@@ -11,6 +11,15 @@ export function shorten(name: string, maxLength: number): string {
   return `${start.trimEnd()}…`;
 }
 
+/** Shortens a name that is too long, and keeps the whole of it in the description. */
+export function fitName(name: string, description: string, maxLength: number) {
+  const isKept = name.length <= maxLength || description.includes(name);
+  return {
+    name: shorten(name, maxLength),
+    description: isKept ? description : `${name}\n\n${description}`.trim(),
+  };
+}
+
 export function checkName(typed: string, maxLength: number): Result<string> {
   const name = onOneLine(typed);
   if (name === '') return refuse('Enter a name.');

@@ -10,10 +10,13 @@ import { ConfirmDelete, RideUnderWay } from '@ui/RoadbookSheets';
 import { RoundButton } from '@ui/RoundButton';
 import { useSheet } from '@ui/useSheet';
 
+import { useExport } from './useExport';
+
 export function RoadbookActions({ roadbook, action }: { roadbook: Roadbook; action: Action }) {
   const { id, name } = roadbook;
   const { library } = useApp();
   const isRidden = useRiddenRoadbookId() === id;
+  const exporting = useExport(id, action);
   const menu = useSheet();
   const deletion = useSheet();
   const refusal = useSheet();
@@ -25,6 +28,7 @@ export function RoadbookActions({ roadbook, action }: { roadbook: Roadbook; acti
     });
 
   const actions: RowAction[] = [
+    ...exporting.actions,
     {
       icon: 'trash-can-outline',
       label: 'Delete roadbook',
@@ -37,6 +41,7 @@ export function RoadbookActions({ roadbook, action }: { roadbook: Roadbook; acti
     <>
       <RoundButton icon="dots-vertical" label="More actions" onPress={menu.open} />
       <Menu {...menu.props} title={name} actions={actions} />
+      {exporting.receipt}
       <ConfirmDelete {...deletion.props} name={name} onConfirm={remove} />
       <RideUnderWay
         {...refusal.props}
