@@ -39,6 +39,20 @@ const ANDROID_MIME_TYPES = [
   'application/octet-stream',
 ];
 
+const TILE_URL_TEMPLATE = process.env.TILE_URL_TEMPLATE ?? '';
+const TILE_ATTRIBUTION = process.env.TILE_ATTRIBUTION ?? '';
+
+// Caught here, because on a phone a bad address only looks like having no network.
+const placeholders = TILE_URL_TEMPLATE.match(/\{[^}]*\}/g)
+  ?.sort()
+  .join('');
+if (
+  TILE_URL_TEMPLATE &&
+  !(TILE_URL_TEMPLATE.startsWith('https://') && placeholders === '{x}{y}{z}')
+) {
+  throw new Error('TILE_URL_TEMPLATE must start with https:// and hold just {z}, {x} and {y}.');
+}
+
 const config: ExpoConfig = {
   name: 'Waybead',
   slug: 'waybead',
@@ -49,6 +63,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  extra: { tileUrlTemplate: TILE_URL_TEMPLATE, tileAttribution: TILE_ATTRIBUTION },
 
   ios: {
     bundleIdentifier: ID,

@@ -9,6 +9,7 @@ const NEEDS_BABEL = [
   'encoding-sniffer',
   'entities',
   'p-limit',
+  'p-map',
   'yocto-queue',
 ];
 

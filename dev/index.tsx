@@ -5,24 +5,34 @@ import type { Services } from '@core/ports/services';
 import { startApp } from '@features/shell/startApp';
 import { deviceServices } from '@lib/services';
 import { openSqlite, privateDirectory } from '@lib/sqlite';
+import { USER_AGENT } from '@lib/tileSource';
+import { publishMapPage } from '@lib/tileStore';
+import { createWebViewFrame } from '@map/webViewFrame';
 
+import { IframeFrame } from './browser/IframeFrame';
 import { browserServices } from './browser/services';
+import { browserTileFolder } from './browser/tiles';
 import { addSampleOnce } from './simulator/devData';
 import { Panel } from './simulator/Panel';
 import { startTraveller } from './simulator/traveller';
+import { phoneTileFolder } from './standIns/phoneTileFolder';
 import { createStandIns } from './standIns/standIns';
+import { createTileServer } from './standIns/tileServer';
 
+const isBrowser = Platform.OS === 'web';
 const standIns = createStandIns();
 
 const services: Services = {
   ...deviceServices,
-  ...(Platform.OS === 'web' && browserServices),
+  ...(isBrowser && browserServices),
+  ...createTileServer(standIns.conditions, isBrowser ? browserTileFolder : phoneTileFolder),
   ...standIns.services,
   // Its own file, so that simulated rides never mix with real ones on a phone.
   openDatabase: () => openSqlite('waybead-dev.db', privateDirectory()),
 };
 
-const { app, Root } = startApp(services);
+const mapFrame = isBrowser ? IframeFrame : createWebViewFrame(publishMapPage, USER_AGENT);
+const { app, Root } = startApp(services, mapFrame);
 const traveller = startTraveller(app, standIns);
 void addSampleOnce(app);
 

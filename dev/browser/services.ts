@@ -3,6 +3,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { FileInbox, FileOutbox, GpxFile } from '@core/ports/files';
 import type { Services } from '@core/ports/services';
 
+import { browserTileStore } from './tiles';
+
 const inbox: FileInbox = {
   async pick() {
     const { assets } = await getDocumentAsync({ base64: false });
@@ -32,4 +34,8 @@ const outbox: FileOutbox = {
 };
 
 /** In place of what a browser lacks. */
-export const browserServices = { inbox, outbox } satisfies Partial<Services>;
+export const browserServices = {
+  inbox,
+  outbox,
+  tileStore: browserTileStore,
+} satisfies Partial<Services>;

@@ -6,11 +6,9 @@ import { useStore, type StoreApi } from 'zustand';
 import type { StandIns } from '@dev/standIns/standIns';
 import type { App } from '@state/app';
 import { Button } from '@ui/Button';
-import { Column } from '@ui/layout';
 import { pagePadding } from '@ui/Screen';
-import { Segments } from '@ui/Segments';
+import { LabelledSegments } from '@ui/Segments';
 import { Sheet } from '@ui/Sheet';
-import { Text } from '@ui/Text';
 import { PALETTES } from '@ui/theme/palettes';
 import { useSheet } from '@ui/useSheet';
 
@@ -87,6 +85,18 @@ export function Panel({ app, standIns: { conditions }, traveller }: Props) {
             field="isInBackground"
             values={{ 'On screen': false, 'In background': true }}
           />
+          <Knob
+            label="Network"
+            store={conditions}
+            field="network"
+            values={{ Online: 'online', Slow: 'slow', Offline: 'offline' }}
+          />
+          <Knob
+            label="Map server"
+            store={conditions}
+            field="tilesLeft"
+            values={{ 'No limit': Infinity, 'Fails after 100': 100 }}
+          />
           <Button label="Reset to a fresh install" onPress={reset} />
         </ScrollView>
       </Sheet>
@@ -108,15 +118,12 @@ function Knob<State, Field extends keyof State>({
   values,
 }: KnobProps<State, Field>) {
   return (
-    <Column gap="xs">
-      <Text variant="label">{label}</Text>
-      <Segments
-        label={label}
-        segments={Object.entries(values).map(([name, value]) => ({ label: name, value }))}
-        value={useStore(store, (state) => state[field])}
-        onChange={(value) => store.setState((state) => ({ ...state, [field]: value }))}
-      />
-    </Column>
+    <LabelledSegments
+      label={label}
+      segments={Object.entries(values).map(([name, value]) => ({ label: name, value }))}
+      value={useStore(store, (state) => state[field])}
+      onChange={(value) => store.setState((state) => ({ ...state, [field]: value }))}
+    />
   );
 }
 

@@ -7,6 +7,10 @@ export interface Conditions extends LocationAccess {
   /** How the user answers a permission dialog. */
   answer: 'granted' | 'denied';
   isInBackground: boolean;
+  network: 'online' | 'slow' | 'offline';
+  /** How many more tiles the map server will give before it refuses. */
+  tilesLeft: number;
+  freeBytes: number;
 }
 
 export function createConditions() {
@@ -15,6 +19,9 @@ export function createConditions() {
     background: 'granted',
     answer: 'granted',
     isInBackground: false,
+    network: 'online',
+    tilesLeft: Infinity,
+    freeBytes: Infinity,
   }));
 }
 

@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 
 import type { Services } from '@core/ports/services';
 
 import { createFiles } from './files';
+import { createMapPage } from './mapPage';
 import { createNodeSqlite } from './nodeSqlite';
+import { createNodeTileFolder, createNodeTileStore } from './nodeTiles';
 import { createStandIns } from './standIns';
+import { createTileServer } from './tileServer';
 
 /** A whole imaginary phone, for tests, tools and benchmarks. It outlives the apps started on it. */
 export function createNodePhone() {
@@ -13,7 +17,13 @@ export function createNodePhone() {
   const { files, services: fileServices } = createFiles();
   const device = { isKeptAwake: false, wasAskedToNotify: false };
 
+  // Playwright empties this folder at the start of each run.
+  const folder = path.resolve('test-results', randomUUID());
+  const tilesFolder = path.join(folder, 'tiles');
+
   const services: Services = {
+    ...createTileServer(standIns.conditions, createNodeTileFolder(folder)),
+    tileStore: createNodeTileStore(tilesFolder, standIns.conditions),
     ...standIns.services,
     ...fileServices,
     openDatabase: async () => sqlite.sql,
@@ -29,7 +39,7 @@ export function createNodePhone() {
     },
   };
 
-  return { ...standIns, services, sqlite, files, device };
+  return { ...standIns, services, sqlite, files, device, tilesFolder, map: createMapPage() };
 }
 
 export type NodePhone = ReturnType<typeof createNodePhone>;

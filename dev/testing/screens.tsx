@@ -34,7 +34,9 @@ export async function happen(event: () => unknown): Promise<void> {
 export async function launch(phone: NodePhone, initialUrl = '/'): Promise<void> {
   const app = restart(phone);
   const wrapper = ({ children }: { children: ReactNode }) => (
-    <Providers app={app}>{children}</Providers>
+    <Providers app={app} mapFrame={phone.map.Frame}>
+      {children}
+    </Providers>
   );
   renderRouter('./app', { initialUrl, wrapper });
   await wait();

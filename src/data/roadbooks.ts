@@ -35,10 +35,12 @@ export async function writeRoadbook(
 ): Promise<void> {
   await sql.run(
     `INSERT INTO roadbooks
-       (id, sourceFormat, createdAt, updatedAt, name, description, totalDistanceM, waypointCount, sketch)
-     VALUES (?1, ?2, ?3, ?3, ?4, ?5, ?6, ?7, ?8)
+       (id, sourceFormat, createdAt, updatedAt, name, description,
+        totalDistanceM, waypointCount, sketch, routeVersion)
+     VALUES (?1, ?2, ?3, ?3, ?4, ?5, ?6, ?7, ?8, ?9)
      ON CONFLICT (id) DO UPDATE SET
-       updatedAt = ?3, name = ?4, description = ?5, totalDistanceM = ?6, waypointCount = ?7, sketch = ?8`,
+       updatedAt = ?3, name = ?4, description = ?5,
+       totalDistanceM = ?6, waypointCount = ?7, sketch = ?8, routeVersion = ?9`,
     [
       roadbook.id,
       roadbook.sourceFormat,
@@ -48,6 +50,7 @@ export async function writeRoadbook(
       roadbook.totalDistanceM,
       roadbook.waypointCount,
       JSON.stringify(roadbook.sketch),
+      roadbook.routeVersion,
     ],
   );
 }

@@ -16,7 +16,8 @@ export const MIGRATIONS = [
     lastUsedAt INTEGER,
     totalDistanceM REAL NOT NULL,
     waypointCount INTEGER NOT NULL CHECK (waypointCount > 0),
-    sketch TEXT NOT NULL
+    sketch TEXT NOT NULL,
+    routeVersion INTEGER NOT NULL
   );
 
   CREATE TABLE waypoints (
@@ -75,5 +76,20 @@ export const MIGRATIONS = [
     altitudeM REAL,
     PRIMARY KEY (rideId, t)
   ) WITHOUT ROWID;
+
+  CREATE TABLE packs (
+    id TEXT PRIMARY KEY,
+    roadbookId TEXT NOT NULL UNIQUE REFERENCES roadbooks ON DELETE CASCADE,
+    shape TEXT NOT NULL CHECK (shape IN ('box', 'corridor')),
+    bbox TEXT NOT NULL,
+    minZoom INTEGER NOT NULL,
+    maxZoom INTEGER NOT NULL,
+    routeVersion INTEGER NOT NULL,
+    state TEXT NOT NULL CHECK (state IN ('queued', 'downloading', 'ready', 'failed')),
+    bytes INTEGER NOT NULL,
+    progress REAL NOT NULL,
+    failure TEXT,
+    retryAt INTEGER
+  );
   `,
 ];

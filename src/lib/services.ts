@@ -9,6 +9,9 @@ import { keepAwake } from './keepAwake';
 import { locationSource } from './location';
 import { askToNotify } from './notifications';
 import { openSqlite, privateDirectory } from './sqlite';
+import { createTileClient } from './tileClient';
+import { configuredTileSource, USER_AGENT } from './tileSource';
+import { tileStore } from './tileStore';
 import { visibility } from './visibility';
 
 export const deviceServices: Services = {
@@ -22,4 +25,7 @@ export const deviceServices: Services = {
   askToNotify,
   inbox: fileInbox,
   outbox: fileOutbox,
+  tileSource: configuredTileSource(),
+  tileClient: createTileClient(USER_AGENT),
+  tileStore,
 };

@@ -3,6 +3,7 @@ import { createDatabase } from '@data/database';
 
 import { createLibrary } from './library';
 import { createLocationAccess } from './locationAccess';
+import { createPacks } from './packs/packs';
 import { createRevision } from './revision';
 import { createRideSession } from './ride/session';
 import { createRideLog } from './rideLog';
@@ -16,6 +17,8 @@ export function createApp(services: Services) {
   const access = createLocationAccess(services);
   const ride = createRideSession({ services, database, revision, settings, access });
 
+  const packs = createPacks(services, database);
+
   services.location.handleBackgroundFixes(ride.receiveBackgroundFixes);
 
   return {
@@ -25,12 +28,14 @@ export function createApp(services: Services) {
     settings,
     access,
     ride,
-    library: createLibrary(services, database, revision),
+    packs,
+    library: createLibrary(services, database, revision, packs),
     rideLog: createRideLog(database, revision, ride.store),
 
     /** Loads what the first screen needs. After a failure it can be called again. */
     async open(): Promise<void> {
       await settings.load();
+      await packs.load();
       await ride.recover();
     },
   };

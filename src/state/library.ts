@@ -1,34 +1,15 @@
 import { roadbookToGpx } from '@core/formats/writeGpx';
-import type { Line } from '@core/geo/position';
-import { sketchOf } from '@core/geo/sketch';
-import { lengthM } from '@core/geo/sphere';
 import type { Services } from '@core/ports/services';
 import type { Sql } from '@core/ports/sql';
-import { isUnderWay } from '@core/ride/ride';
-import type { Roadbook, RoadbookContent, SourceFormat, Waypoint } from '@core/roadbook/roadbook';
+import type { RoadbookContent, SourceFormat } from '@core/roadbook/roadbook';
 import type { Database } from '@data/database';
-import { findCurrentRide } from '@data/rides';
-import { deleteRoadbook, listRoadbooks, readRoadbook, writeRoadbook } from '@data/roadbooks';
-import { insertTrack, readOutline, readTrack } from '@data/tracks';
-import { listWaypoints, replaceWaypoints } from '@data/waypoints';
+import { deleteRoadbook, listRoadbooks, readRoadbook } from '@data/roadbooks';
+import { insertTrack, readTrack } from '@data/tracks';
+import { listWaypoints } from '@data/waypoints';
 
+import type { Packs } from './packs/packs';
 import type { Revision } from './revision';
-
-/** A roadbook with what its screens draw. */
-export interface Route {
-  roadbook: Roadbook;
-  waypoints: Waypoint[];
-  /** The track, thinned for drawing. */
-  outline: Line[];
-}
-
-export async function readRoute(sql: Sql, id: string): Promise<Route> {
-  return {
-    roadbook: await readRoadbook(sql, id),
-    waypoints: await listWaypoints(sql, id),
-    outline: await readOutline(sql, id),
-  };
-}
+import { assertNotRidden, readRoute, writeRoute } from './route';
 
 async function readContent(sql: Sql, id: string): Promise<RoadbookContent> {
   const { name, description } = await readRoadbook(sql, id);
@@ -36,55 +17,35 @@ async function readContent(sql: Sql, id: string): Promise<RoadbookContent> {
   return { name, description, waypoints, track: await readTrack(sql, id) };
 }
 
-/** Stores the waypoints with the count, distance and thumbnail that follow from them. */
-export async function writeRoute(
-  sql: Sql,
-  stamp: Pick<Roadbook, 'id' | 'sourceFormat' | 'updatedAt'>,
-  { name, description, waypoints, track }: RoadbookContent,
-): Promise<void> {
-  await assertNotRidden(sql, stamp.id);
-  await writeRoadbook(sql, {
-    ...stamp,
-    name,
-    description,
-    totalDistanceM: lengthM(waypoints),
-    waypointCount: waypoints.length,
-    sketch: sketchOf(waypoints, track),
-  });
-  await replaceWaypoints(sql, stamp.id, waypoints);
-}
-
-/** The screens refuse first, with a link to the ride. This guards the data itself. */
-async function assertNotRidden(sql: Sql, roadbookId: string): Promise<void> {
-  const ride = await findCurrentRide(sql);
-  if (ride?.roadbookId === roadbookId && isUnderWay(ride)) {
-    throw new Error('A ride on this roadbook is under way. Stop it first.');
+export function createLibrary(
+  services: Services,
+  database: Database,
+  revision: Revision,
+  packs: Packs,
+) {
+  /** Resolves to the new roadbook's id. */
+  async function add(content: RoadbookContent, sourceFormat: SourceFormat): Promise<string> {
+    const id = services.newId();
+    const stamp = { id, sourceFormat, updatedAt: services.clock.now(), routeVersion: 1 };
+    await revision.write(async (sql) => {
+      await writeRoute(sql, stamp, content);
+      await insertTrack(sql, id, content.track);
+    });
+    return id;
   }
-}
 
-export function createLibrary({ newId, clock }: Services, database: Database, revision: Revision) {
   return {
+    add,
     list: () => database.read(listRoadbooks),
-
     readRoute: (id: string) => database.read((sql) => readRoute(sql, id)),
-
     exportGpx: (id: string) => database.read((sql) => readContent(sql, id)).then(roadbookToGpx),
 
-    /** Resolves to the new roadbook's id. */
-    async add(content: RoadbookContent, sourceFormat: SourceFormat): Promise<string> {
-      const id = newId();
-      await revision.write(async (sql) => {
-        await writeRoute(sql, { id, sourceFormat, updatedAt: clock.now() }, content);
-        await insertTrack(sql, id, content.track);
-      });
-      return id;
-    },
-
     async remove(id: string): Promise<void> {
-      await revision.write(async (sql) => {
+      await database.write(async (sql) => {
         await assertNotRidden(sql, id);
         await deleteRoadbook(sql, id);
       });
+      await packs.remove(id).finally(revision.bump);
     },
   };
 }

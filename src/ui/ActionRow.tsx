@@ -37,7 +37,7 @@ export function ActionRow(props: RowAction & { leadsOn?: boolean }) {
 /** A card that leads to another screen. */
 export function LinkCard(action: RowAction) {
   return (
-    <Card style={styles.card}>
+    <Card flush>
       <ActionRow {...action} leadsOn />
     </Card>
   );
@@ -52,5 +52,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingVertical: space.m,
   },
-  card: { padding: 0, overflow: 'hidden' },
 });

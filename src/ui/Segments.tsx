@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './Text';
 import { useColors } from './theme/Theme';
 import { radius, space, touch } from './theme/tokens';
@@ -64,6 +64,17 @@ export function Segments<Value>({
         );
       })}
     </Row>
+  );
+}
+
+export function LabelledSegments<Value>(props: Props<Value>) {
+  return (
+    <Column gap="xs">
+      <Text variant="label" tone="textSoft">
+        {props.label}
+      </Text>
+      <Segments {...props} />
+    </Column>
   );
 }
 

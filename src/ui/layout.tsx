@@ -17,16 +17,21 @@ export function Row({ style, ...rest }: Props) {
   return <Column style={[{ flexDirection: 'row', alignItems: 'center' }, style]} {...rest} />;
 }
 
-export function Card({ style, ...rest }: Props) {
+/** A `flush` card lets its content run to its edges. */
+export function Card({ flush, style, ...rest }: Props & { flush?: boolean }) {
   const colors = useColors();
   const surface = {
     backgroundColor: colors.card,
     borderColor: colors.rule,
     borderWidth: 1,
     borderRadius: radius.card,
-    padding: space.gutter,
   };
-  return <Column style={[surface, style]} {...rest} />;
+  return (
+    <Column
+      style={[surface, flush ? { overflow: 'hidden' } : { padding: space.gutter }, style]}
+      {...rest}
+    />
+  );
 }
 
 export function Rule({ vertical }: { vertical?: boolean }) {

@@ -42,6 +42,8 @@ export interface Roadbook {
   totalDistanceM: number;
   waypointCount: number;
   sketch: Sketch;
+  /** Goes up when the waypoints move, so that an offline map can tell that it is out of date. */
+  routeVersion: number;
 }
 
 export function defaultWaypointName(seq: number): string {

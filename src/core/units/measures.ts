@@ -8,9 +8,9 @@ export interface Measure {
 
 export const UNKNOWN: Measure = { value: '—', unit: '' };
 
-const FOOT_M = 0.3048;
-const MILE_M = 1609.344;
-const NAUTICAL_MILE_M = 1852;
+export const FOOT_M = 0.3048;
+export const MILE_M = 1609.344;
+export const NAUTICAL_MILE_M = 1852;
 
 const SPEED_UNITS = {
   metric: { unit: 'km/h', lengthM: 1000 },

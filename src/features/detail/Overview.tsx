@@ -1,19 +1,37 @@
+import { router } from 'expo-router';
+
+import { RouteMap } from '@map/RouteMap';
 import { useUnits } from '@state/context';
-import type { Route } from '@state/library';
-import { Column } from '@ui/layout';
+import type { Route } from '@state/route';
+import { Card, Column } from '@ui/layout';
 import { RouteReadings } from '@ui/RouteReadings';
-import { RouteSketch } from '@ui/RouteSketch';
 import { pagePadding } from '@ui/Screen';
 import { Text } from '@ui/Text';
+import { Touchable } from '@ui/Touchable';
+
+import { OfflineMapLink } from './OfflineMapLink';
 
 const MAP_HEIGHT = 200;
 
 export function Overview({ route }: { route: Route }) {
-  const { name, description, waypointCount, totalDistanceM } = route.roadbook;
+  const { id, routeVersion, name, description, waypointCount, totalDistanceM } = route.roadbook;
   const units = useUnits();
   return (
     <Column style={pagePadding}>
-      <RouteSketch sketch={route.roadbook.sketch} height={MAP_HEIGHT} wide />
+      <Card flush>
+        <Touchable
+          aria-label="Open the map"
+          onPress={() => router.push(`/map/${id}`)}
+          contentStyle={{ height: MAP_HEIGHT }}
+        >
+          <RouteMap
+            key={routeVersion}
+            isStill
+            waypoints={route.waypoints}
+            outline={route.outline}
+          />
+        </Touchable>
+      </Card>
       <Column gap="xs">
         <Text role="heading" variant="page" capped>
           {name}
@@ -21,6 +39,7 @@ export function Overview({ route }: { route: Route }) {
         {description !== '' && <Text tone="textSoft">{description}</Text>}
       </Column>
       <RouteReadings waypointCount={waypointCount} distanceM={totalDistanceM} units={units} />
+      <OfflineMapLink roadbook={route.roadbook} />
     </Column>
   );
 }

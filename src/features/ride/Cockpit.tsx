@@ -7,7 +7,7 @@ import type { Ride } from '@core/ride/ride';
 import { samplingFor } from '@core/ride/sampling';
 import { isFresh } from '@core/ride/signal';
 import { useApp, useLiveRide, useSettings } from '@state/context';
-import type { Route } from '@state/library';
+import type { Route } from '@state/route';
 import { useAction } from '@state/useAction';
 import { useIsInBackground } from '@state/useIsInBackground';
 import { useLocationAccess } from '@state/useLocationAccess';
@@ -17,6 +17,7 @@ import { Segments, type Segment } from '@ui/Segments';
 import { space } from '@ui/theme/tokens';
 
 import type { Instruments } from './instruments';
+import { MapModule } from './MapModule';
 import { MeasuresModule } from './MeasuresModule';
 import { NavigationModule } from './NavigationModule';
 import { OrientationModule } from './OrientationModule';
@@ -26,12 +27,13 @@ import { StatusLine } from './StatusLine';
 import { useHeading } from './useHeading';
 import { WaypointSwitcher } from './WaypointSwitcher';
 
-type Module = 'navigation' | 'orientation' | 'measures';
+type Module = 'navigation' | 'orientation' | 'measures' | 'map';
 
 const MODULES: Segment<Module>[] = [
   { value: 'navigation', label: 'Navigation', icon: 'compass-outline' },
   { value: 'orientation', label: 'Orientation', icon: 'navigation-variant-outline' },
   { value: 'measures', label: 'Measures', icon: 'speedometer' },
+  { value: 'map', label: 'Map', icon: 'map-outline' },
 ];
 
 export function Cockpit({ ride, route }: { ride: Ride; route: Route }) {
@@ -66,6 +68,7 @@ export function Cockpit({ ride, route }: { ride: Ride; route: Route }) {
       {module === 'navigation' && <NavigationModule {...instruments} />}
       {module === 'orientation' && <OrientationModule {...instruments} />}
       {module === 'measures' && <MeasuresModule {...instruments} />}
+      {module === 'map' && <MapModule {...instruments} route={route} />}
       <WaypointSwitcher ride={ride} waypoints={route.waypoints} action={action} />
       <RideControls isPaused={ride.state === 'paused'} action={action} />
       <PermissionPrompts access={access} />

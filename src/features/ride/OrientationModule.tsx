@@ -34,7 +34,7 @@ export function OrientationModule({ guidance, fix, heading, units }: Instruments
         <Turn heading={heading} bearingDeg={bearingDeg} />
         <Reading label="To waypoint" measure={distanceMeasure(toWaypointM, units)} />
       </ReadingRow>
-      <Card style={styles.card}>
+      <Card flush style={styles.card}>
         <ScrollView key={waypoint.seq} contentContainerStyle={styles.notes} persistentScrollbar>
           <Text variant="title">{waypoint.name}</Text>
           <WaypointNotes place={waypoint} />
@@ -62,7 +62,7 @@ function Turn({ heading, bearingDeg }: { heading: HeadingStore; bearingDeg: numb
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 0.8, padding: 0, overflow: 'hidden' },
+  card: { flex: 0.8 },
   notes: { padding: space.m, gap: space.xs },
   strip: { justifyContent: 'space-between', flexWrap: 'wrap' },
 });

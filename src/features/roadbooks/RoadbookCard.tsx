@@ -50,7 +50,7 @@ export function RoadbookCard({ roadbook }: { roadbook: Roadbook }) {
 
   return (
     <Column gap="s">
-      <Card style={styles.card}>
+      <Card flush>
         <Swipeable
           overshootRight={false}
           renderRightActions={(_progress, _offset, swipe) => deleteButton(swipe)}
@@ -88,7 +88,6 @@ export function RoadbookCard({ roadbook }: { roadbook: Roadbook }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, overflow: 'hidden' },
   content: { flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.m },
   delete: { flex: 1, width: 96, alignItems: 'center', justifyContent: 'center' },
 });

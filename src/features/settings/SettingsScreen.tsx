@@ -6,6 +6,7 @@ import { speedMeasure } from '@core/units/measures';
 import { distanceText, measureText, shortText } from '@core/units/words';
 import { useApp, useSettings } from '@state/context';
 import { useAction } from '@state/useAction';
+import { LinkCard } from '@ui/ActionRow';
 import { Column, Rule } from '@ui/layout';
 import { Notice } from '@ui/Notice';
 import { Header, pagePadding, Screen } from '@ui/Screen';
@@ -98,6 +99,12 @@ export function SettingsScreen() {
           />
           <Notice tone="caution" text="GPS in the background can drain the battery heavily." />
         </Group>
+        <LinkCard
+          icon="map-outline"
+          label="Offline maps"
+          detail="Download, update or delete"
+          onPress={() => router.push('/offline-maps')}
+        />
       </ScrollView>
     </Screen>
   );

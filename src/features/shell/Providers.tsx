@@ -4,13 +4,20 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { MapFrameContext, type MapFrame } from '@map/frame';
 import type { App } from '@state/app';
 import { AppContext } from '@state/context';
 import { Theme } from '@ui/theme/Theme';
 
 import { Launch } from './Launch';
 
-export function Providers({ app, children }: { app: App; children: ReactNode }) {
+interface Props {
+  app: App;
+  mapFrame: MapFrame;
+  children: ReactNode;
+}
+
+export function Providers({ app, mapFrame, children }: Props) {
   const systemLook = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <GestureHandlerRootView>
@@ -18,7 +25,9 @@ export function Providers({ app, children }: { app: App; children: ReactNode }) 
         <KeyboardProvider>
           <AppContext value={app}>
             <Theme look={systemLook}>
-              <Launch>{children}</Launch>
+              <MapFrameContext value={{ Frame: mapFrame }}>
+                <Launch>{children}</Launch>
+              </MapFrameContext>
             </Theme>
           </AppContext>
         </KeyboardProvider>

@@ -2,6 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import type { Services } from '@core/ports/services';
+import type { MapFrame } from '@map/frame';
 import { createApp } from '@state/app';
 
 import { Providers } from './Providers';
@@ -9,13 +10,13 @@ import { Providers } from './Providers';
 const routes = require.context('../../../app');
 
 /** Call while the entry module loads, and register the `Root` that it gives. */
-export function startApp(services: Services) {
+export function startApp(services: Services, mapFrame: MapFrame) {
   const app = createApp(services);
   void preventAutoHideAsync();
 
   function Root() {
     return (
-      <Providers app={app}>
+      <Providers app={app} mapFrame={mapFrame}>
         <ExpoRoot context={routes} />
       </Providers>
     );

@@ -1,0 +1,1 @@
+export { FullMapScreen as default } from '@features/detail/FullMapScreen';

@@ -1,0 +1,51 @@
+import type { Roadbook } from '@core/roadbook/roadbook';
+import { shareMeasure } from '@core/units/measures';
+import { bytesText } from '@core/units/words';
+
+import type { Bbox } from './bbox';
+
+export const NO_MAP_SOURCE = 'No map source is set up';
+
+export const MIN_PACK_ZOOM = 8;
+export const MAX_PACK_ZOOM = 16;
+
+export interface PackChoice {
+  shape: 'box' | 'corridor';
+  maxZoom: number;
+}
+
+/** The offline map of one roadbook. */
+export interface Pack extends PackChoice {
+  id: string;
+  roadbookId: string;
+  bbox: Bbox;
+  minZoom: number;
+  state: 'queued' | 'downloading' | 'ready' | 'failed';
+  bytes: number;
+  /** From 0 to 1. */
+  progress: number;
+  failure: string | null;
+  /** The server asked for no requests before this time. */
+  retryAt: number | null;
+  /** The roadbook's, when the pack was planned. */
+  routeVersion: number;
+}
+
+export function isOutdated(pack: Pack, roadbook: Roadbook): boolean {
+  return pack.routeVersion !== roadbook.routeVersion;
+}
+
+export function packStatusText(pack: Pack, roadbook: Roadbook): string {
+  const size = bytesText(pack.bytes);
+  const soFar = `${shareMeasure(pack.progress).value}% · ${size}`;
+  switch (pack.state) {
+    case 'queued':
+      return 'Waiting for another download';
+    case 'downloading':
+      return `Downloading ${soFar}`;
+    case 'failed':
+      return `Stopped at ${soFar}`;
+    case 'ready':
+      return isOutdated(pack, roadbook) ? `The route has changed · ${size}` : `Ready · ${size}`;
+  }
+}

@@ -1,0 +1,39 @@
+import type { Roadbook } from '@core/roadbook/roadbook';
+import { NO_MAP_SOURCE } from '@core/tiles/pack';
+import { useApp } from '@state/context';
+import { usePack } from '@state/packs/usePack';
+import { useAction } from '@state/useAction';
+import { Card, Column, Row } from '@ui/layout';
+import { Notice } from '@ui/Notice';
+import { RouteSketch } from '@ui/RouteSketch';
+import { Text } from '@ui/Text';
+import { touch } from '@ui/theme/tokens';
+
+import { Offer } from './Offer';
+import { PackStatus } from './PackStatus';
+
+interface Props {
+  roadbook: Roadbook;
+  /** The only card on its screen, so there is room for every choice. */
+  isAlone?: boolean;
+}
+
+export function PackCard({ roadbook, isAlone = false }: Props) {
+  const { tileSource } = useApp().services;
+  const pack = usePack(roadbook.id);
+  const action = useAction();
+  return (
+    <Card gap="gutter">
+      <Row gap="m">
+        <RouteSketch sketch={roadbook.sketch} height={touch.main} />
+        <Column fill>
+          <Text variant="title">{roadbook.name}</Text>
+        </Column>
+      </Row>
+      {pack && <PackStatus pack={pack} roadbook={roadbook} action={action} />}
+      {!pack && tileSource && <Offer roadbookId={roadbook.id} isAlone={isAlone} action={action} />}
+      {!pack && !tileSource && <Notice tone="textSoft" text={NO_MAP_SOURCE} />}
+      {action.error && <Notice tone="danger" text={action.error} />}
+    </Card>
+  );
+}

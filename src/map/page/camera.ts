@@ -1,0 +1,73 @@
+import type { LatLngBounds, Map } from 'leaflet';
+
+import type { Position } from '@core/geo/position';
+
+import { send, toPosition } from './bridge';
+
+/** Close enough to show paths, and within what a full offline pack holds. */
+const STREET_ZOOM = 15;
+
+/** Keeps the beads at the route's edges in view. */
+const FIT_PADDING = 24;
+
+export function addCamera(map: Map, routeBounds: () => LatLngBounds) {
+  let mode: 'fit' | 'follow' | 'free' = 'free';
+  let position: Position | null = null;
+
+  function fit(): void {
+    const bounds = routeBounds();
+    if (!bounds.isValid()) return reportView();
+    map.fitBounds(bounds, {
+      padding: [FIT_PADDING, FIT_PADDING],
+      maxZoom: STREET_ZOOM + 1,
+      animate: false,
+    });
+    mode = 'fit';
+  }
+
+  function jumpToPosition(): void {
+    if (!position) return;
+    const zoom = Math.max(map.getZoom(), STREET_ZOOM);
+    map.setView([position.lat, position.lon], zoom, { animate: false });
+  }
+
+  function reportView(): void {
+    send({ type: 'view', centre: toPosition(map.getCenter()), zoom: map.getZoom() });
+  }
+
+  map.on('moveend', reportView);
+  map.on('dragstart', () => {
+    mode = 'free';
+    send({ type: 'grabbed' });
+  });
+  map.on('zoomstart', () => {
+    if (mode === 'fit') mode = 'free';
+  });
+  // A WebView may get its real size only after the route has arrived.
+  map.on('resize', () => mode === 'fit' && fit());
+
+  return {
+    fit,
+
+    zoom(steps: number): void {
+      map.setZoom(map.getZoom() + steps);
+    },
+
+    follow(isOn: boolean): void {
+      if (isOn) {
+        mode = 'follow';
+        jumpToPosition();
+      } else if (mode === 'follow') {
+        mode = 'free';
+      }
+    },
+
+    setPosition(next: Position | null): void {
+      const isFirst = position === null;
+      position = next;
+      if (!next || mode !== 'follow') return;
+      if (isFirst) jumpToPosition();
+      else map.panTo([next.lat, next.lon]);
+    },
+  };
+}
