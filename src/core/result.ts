@@ -14,6 +14,10 @@ export function refuse(message: string): Refusal {
   return { ok: false, message };
 }
 
+export function refusalText(result: Result<unknown>): string | undefined {
+  return result.ok ? undefined : result.message;
+}
+
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
