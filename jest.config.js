@@ -28,7 +28,8 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   moduleNameMapper: {
     ...shared.moduleNameMapper,
-    // The package's `react-native` entry, which Metro uses and Jest does not look for.
+    // The `react-native` entries that Metro uses. Worklets break in the CommonJS builds.
+    '^(react-native-reorderable-list|@gorhom/bottom-sheet)$': '$1/src',
     '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
   },
   resolver: 'react-native-worklets/jest/resolver.js',

@@ -5,8 +5,6 @@ import { ford, gate, mill } from '@dev/testing/fixtures';
 
 import { openShippedPage } from './shippedPage';
 
-test.use({ hasTouch: true, userAgent: 'Mozilla/5.0 (iPhone) AppleWebKit/605.1.15 Waybead/1.0.0' });
-
 const noTiles = () => ({ sharp: [], coarse: [] });
 const progress = (activeWaypointSeq, reachedSeqs = []) => ({
   type: 'progress',
@@ -15,9 +13,9 @@ const progress = (activeWaypointSeq, reachedSeqs = []) => ({
 const posts = Array.from({ length: 2000 }, (_, index) => place('Post', 0, 50 * index));
 const CENTRE = { x: 195, y: 422 };
 
-async function show(page, waypoints, isEditable = false) {
+async function show(page, waypoints) {
   const map = await openShippedPage(page, test.info().outputDir, noTiles);
-  await map.tell({ type: 'route', waypoints, isEditable }, { type: 'fit' });
+  await map.tell({ type: 'route', waypoints, isEditable: false }, { type: 'fit' });
   return map;
 }
 

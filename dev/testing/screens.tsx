@@ -108,3 +108,7 @@ export function waypointRows(): string[] {
   const rows = screen.queryAllByRole('button', { name: /^Waypoint \d/ });
   return rows.map((row) => row.props.accessibilityLabel);
 }
+
+export function waypointNames(): (string | undefined)[] {
+  return waypointRows().map((label) => label.split(', ')[1]);
+}

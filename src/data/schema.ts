@@ -77,6 +77,11 @@ export const MIGRATIONS = [
     PRIMARY KEY (rideId, t)
   ) WITHOUT ROWID;
 
+  CREATE TABLE drafts (
+    id TEXT PRIMARY KEY,
+    json TEXT NOT NULL
+  );
+
   CREATE TABLE packs (
     id TEXT PRIMARY KEY,
     roadbookId TEXT NOT NULL UNIQUE REFERENCES roadbooks ON DELETE CASCADE,

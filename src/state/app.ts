@@ -1,6 +1,7 @@
 import type { Services } from '@core/ports/services';
 import { createDatabase } from '@data/database';
 
+import { createDrafts } from './editor/drafts';
 import { createLibrary } from './library';
 import { createLocationAccess } from './locationAccess';
 import { createPacks } from './packs/packs';
@@ -30,6 +31,7 @@ export function createApp(services: Services) {
     ride,
     packs,
     library: createLibrary(services, database, revision, packs),
+    drafts: createDrafts(services, database, revision),
     rideLog: createRideLog(database, revision, ride.store),
 
     /** Loads what the first screen needs. After a failure it can be called again. */

@@ -3,6 +3,7 @@ import type { Services } from '@core/ports/services';
 import type { Sql } from '@core/ports/sql';
 import type { RoadbookContent, SourceFormat } from '@core/roadbook/roadbook';
 import type { Database } from '@data/database';
+import { deleteDraft } from '@data/drafts';
 import { deleteRoadbook, listRoadbooks, readRoadbook } from '@data/roadbooks';
 import { insertTrack, readTrack } from '@data/tracks';
 import { listWaypoints } from '@data/waypoints';
@@ -44,6 +45,7 @@ export function createLibrary(
       await database.write(async (sql) => {
         await assertNotRidden(sql, id);
         await deleteRoadbook(sql, id);
+        await deleteDraft(sql, id);
       });
       await packs.remove(id).finally(revision.bump);
     },

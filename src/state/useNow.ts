@@ -4,13 +4,19 @@ import { useApp } from './context';
 
 /** The time, once a second, so that a screen notices when fixes stop coming. */
 export function useNow(): number {
-  const { clock } = useApp().services;
+  const { clock, visibility } = useApp().services;
   const [now, setNow] = useState(clock.now);
 
   useEffect(() => {
-    const timer = setInterval(() => setNow(clock.now()), 1000);
-    return () => clearInterval(timer);
-  }, [clock]);
+    const tick = () => setNow(clock.now());
+    const timer = setInterval(tick, 1000);
+    // Timers stop in the background, so on return an old fix would look fresh for a second.
+    const stopWatching = visibility.watch(tick);
+    return () => {
+      clearInterval(timer);
+      stopWatching();
+    };
+  }, [clock, visibility]);
 
   return now;
 }

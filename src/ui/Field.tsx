@@ -9,7 +9,7 @@ import { touch } from './theme/tokens';
 
 interface Props extends Pick<
   TextInputProps,
-  'multiline' | 'keyboardType' | 'placeholder' | 'autoCorrect' | 'selectTextOnFocus'
+  'multiline' | 'keyboardType' | 'readOnly' | 'autoCorrect' | 'selectTextOnFocus'
 > {
   label: string;
   value: string;

@@ -6,6 +6,7 @@ type Access = Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked' | 'ari
 
 interface Props extends Access {
   onPress: () => void;
+  onLongPress?: () => void;
   disabled?: boolean;
   /** The surface: its shape, its colour and its place in the parent. */
   style?: StyleProp<ViewStyle>;

@@ -47,5 +47,5 @@ export function WaypointRow({ seq, place, state = 'ahead', children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { height: HEIGHT, marginHorizontal: space.gutter, borderTopWidth: 1 },
+  row: { height: HEIGHT, paddingHorizontal: space.gutter, borderTopWidth: 1 },
 });

@@ -39,6 +39,11 @@ export function RoadbookActions({ roadbook, action }: { roadbook: Roadbook; acti
 
   return (
     <>
+      <RoundButton
+        icon="pencil-outline"
+        label="Edit"
+        onPress={isRidden ? refusal.open : () => router.push(`/editor/${id}`)}
+      />
       <RoundButton icon="dots-vertical" label="More actions" onPress={menu.open} />
       <Menu {...menu.props} title={name} actions={actions} />
       {exporting.receipt}

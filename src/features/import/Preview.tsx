@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ImportPreview } from '@core/formats/previewImport';
+import { refusalText } from '@core/result';
 import { checkName } from '@core/roadbook/names';
 import { MAX_ROADBOOK_NAME_LENGTH } from '@core/roadbook/roadbook';
 import { numberText } from '@core/units/words';
@@ -55,12 +56,7 @@ export function Preview({ preview }: { preview: ImportPreview }) {
         {preview.fileName}
       </Text>
       <ContentSketch content={content} height={168} wide />
-      <Field
-        label="Name"
-        value={shownName}
-        onChangeText={setTypedName}
-        error={name.ok ? undefined : name.message}
-      />
+      <Field label="Name" value={shownName} onChangeText={setTypedName} error={refusalText(name)} />
       <RouteReadings
         waypointCount={content.waypoints.length}
         distanceM={totalDistanceM}

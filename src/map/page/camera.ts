@@ -31,15 +31,17 @@ export function addCamera(map: Map, routeBounds: () => LatLngBounds) {
     map.setView([position.lat, position.lon], zoom, { animate: false });
   }
 
+  function letGo(): void {
+    mode = 'free';
+    send({ type: 'grabbed' });
+  }
+
   function reportView(): void {
     send({ type: 'view', centre: toPosition(map.getCenter()), zoom: map.getZoom() });
   }
 
   map.on('moveend', reportView);
-  map.on('dragstart', () => {
-    mode = 'free';
-    send({ type: 'grabbed' });
-  });
+  map.on('dragstart', letGo);
   map.on('zoomstart', () => {
     if (mode === 'fit') mode = 'free';
   });
@@ -48,6 +50,12 @@ export function addCamera(map: Map, routeBounds: () => LatLngBounds) {
 
   return {
     fit,
+
+    reveal({ lat, lon }: Position): void {
+      if (map.getBounds().contains([lat, lon])) return;
+      letGo();
+      fit();
+    },
 
     zoom(steps: number): void {
       map.setZoom(map.getZoom() + steps);

@@ -30,7 +30,7 @@ const beads = addBeads(map);
 const puck = addPuck(map);
 const camera = addCamera(map, lines.bounds);
 
-const world: { homeLon?: number } = {};
+const world: { homeLon?: number; waypointCount: number } = { waypointCount: 0 };
 
 /** Puts everything in one copy of the world, so that a route across 180° stays whole. */
 function place<Points extends Line>(points: Points): Points {
@@ -51,6 +51,11 @@ function applyLook({ colors, tiles: tileLook }: MapLook): void {
 function showRoute(waypoints: MapWaypoint[], isEditable: boolean): void {
   lines.setLegs(waypoints);
   beads.setWaypoints(waypoints, isEditable);
+
+  // A waypoint that was typed in can be anywhere on Earth.
+  const added = waypoints.length === world.waypointCount + 1 ? waypoints.at(-1) : undefined;
+  if (added && isEditable) camera.reveal(added);
+  world.waypointCount = waypoints.length;
 }
 
 function receive(message: ToPage): void {
