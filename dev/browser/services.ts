@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
+import type { CuePlayer } from '@core/ports/cues';
 import type { FileInbox, FileOutbox, GpxFile } from '@core/ports/files';
 import type { Services } from '@core/ports/services';
 
@@ -33,9 +34,16 @@ const outbox: FileOutbox = {
   saveForComputer: null,
 };
 
+const cuePlayer: CuePlayer = {
+  onScreen: async ({ text }) => console.info(`Haptic: ${text}`),
+  inBackground: async ({ text }) => console.info(`Notification: ${text}`),
+};
+
 /** In place of what a browser lacks. */
 export const browserServices = {
   inbox,
   outbox,
+  cuePlayer,
+  askToNotify: () => Promise.resolve(),
   tileStore: browserTileStore,
 } satisfies Partial<Services>;

@@ -15,6 +15,7 @@ export function createNodePhone() {
   const standIns = createStandIns();
   const sqlite = createNodeSqlite();
   const { files, services: fileServices } = createFiles();
+  const cues = { onScreen: [] as string[], inBackground: [] as string[] };
   const device = { isKeptAwake: false, wasAskedToNotify: false };
 
   // Playwright empties this folder at the start of each run.
@@ -34,12 +35,16 @@ export function createNodePhone() {
         device.isKeptAwake = false;
       };
     },
+    cuePlayer: {
+      onScreen: async (cue) => void cues.onScreen.push(cue.text),
+      inBackground: async (cue) => void cues.inBackground.push(cue.text),
+    },
     async askToNotify() {
       device.wasAskedToNotify = true;
     },
   };
 
-  return { ...standIns, services, sqlite, files, device, tilesFolder, map: createMapPage() };
+  return { ...standIns, services, sqlite, files, device, cues, tilesFolder, map: createMapPage() };
 }
 
 export type NodePhone = ReturnType<typeof createNodePhone>;

@@ -1,11 +1,15 @@
 export type Units = 'metric' | 'imperial' | 'nautical';
 
+export type DisplayMode = 'system' | 'sunlight' | 'night';
+
 export interface Settings {
   units: Units;
   requiredAccuracyM: number;
   autoSwitchM: number;
   energySaver: boolean;
   backgroundNav: boolean;
+  cues: boolean;
+  display: DisplayMode;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -14,6 +18,8 @@ export const DEFAULT_SETTINGS: Settings = {
   autoSwitchM: 30,
   energySaver: false,
   backgroundNav: true,
+  cues: true,
+  display: 'system',
 };
 
 export const ACCURACY_CHOICES_M = [10, 25, 50, 100];

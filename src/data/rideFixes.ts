@@ -1,6 +1,6 @@
 import type { Line } from '@core/geo/position';
 import type { Sql } from '@core/ports/sql';
-import type { Fix } from '@core/ride/fix';
+import type { Fix, PathPoint } from '@core/ride/fix';
 import type { Ride } from '@core/ride/ride';
 
 import { parseLines } from './tracks';
@@ -30,4 +30,14 @@ export async function readPathSample(sql: Sql, ride: Ride): Promise<Line[]> {
     [ride.id, Math.max(1, ride.bankedMs / SAMPLE_COUNT)],
   );
   return parseLines(rows);
+}
+
+/** Every fix, for an export, with a list for each stretch. */
+export async function readPath(sql: Sql, rideId: string): Promise<PathPoint[][]> {
+  const query = `
+    SELECT json_group_array(
+      json_object('lat', lat, 'lon', lon, 't', t, 'altitudeM', altitudeM) ORDER BY t
+    ) AS line
+    FROM rideFixes WHERE rideId = ? GROUP BY stretch ORDER BY stretch`;
+  return parseLines<PathPoint>(await sql.all(query, [rideId]));
 }

@@ -22,6 +22,12 @@ export async function readRide(sql: Sql, id: string): Promise<Ride> {
   return fromRow(row);
 }
 
+/** The newest first. */
+export async function listFinishedRides(sql: Sql, roadbookId: string): Promise<Ride[]> {
+  const query = `${SELECT_RIDES} WHERE roadbookId = ? AND state = 'finished' ORDER BY startedAt DESC`;
+  return (await sql.all<Row>(query, [roadbookId])).map(fromRow);
+}
+
 /** A new ride becomes the current one. The schema refuses a second. */
 export async function writeRide(sql: Sql, ride: Ride): Promise<void> {
   const { id, roadbookId, state, startedAt, ...progress } = ride;

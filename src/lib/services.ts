@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '@core/ports/services';
 
 import { compass } from './compass';
+import { cuePlayer } from './cuePlayer';
 import { fileInbox } from './fileInbox';
 import { fileOutbox } from './fileOutbox';
 import { keepAwake } from './keepAwake';
@@ -23,6 +24,7 @@ export const deviceServices: Services = {
   location: locationSource,
   compass,
   askToNotify,
+  cuePlayer,
   inbox: fileInbox,
   outbox: fileOutbox,
   tileSource: configuredTileSource(),

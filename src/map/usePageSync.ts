@@ -24,7 +24,12 @@ export function tell(page: FrameHandle | null, message: ToPage): void {
   page?.post(JSON.stringify(message));
 }
 
-const TILE_LOOKS: Record<Look, MapLook['tiles']> = { light: 'plain', dark: 'dimmed' };
+const TILE_LOOKS: Record<Look, MapLook['tiles']> = {
+  light: 'plain',
+  dark: 'dimmed',
+  sunlight: 'plain',
+  night: 'tinted',
+};
 
 /** Sends a small message whenever its content changes. */
 function useSmallMessage(page: FrameHandle | null, message: ToPage | undefined): void {

@@ -1,6 +1,7 @@
 import { roadbookToGpx } from '@core/formats/writeGpx';
 import type { Services } from '@core/ports/services';
 import type { Sql } from '@core/ports/sql';
+import { reversed } from '@core/roadbook/reverse';
 import type { RoadbookContent, SourceFormat } from '@core/roadbook/roadbook';
 import type { Database } from '@data/database';
 import { deleteDraft } from '@data/drafts';
@@ -40,6 +41,10 @@ export function createLibrary(
     list: () => database.read(listRoadbooks),
     readRoute: (id: string) => database.read((sql) => readRoute(sql, id)),
     exportGpx: (id: string) => database.read((sql) => readContent(sql, id)).then(roadbookToGpx),
+
+    async addReversed(id: string): Promise<string> {
+      return add(reversed(await database.read((sql) => readContent(sql, id))), 'created');
+    },
 
     async remove(id: string): Promise<void> {
       await database.write(async (sql) => {

@@ -1,9 +1,11 @@
+import { rideToGpx } from '@core/formats/writeGpx';
 import { sketchOf, type Sketch } from '@core/geo/sketch';
 import type { Sql } from '@core/ports/sql';
 import type { Ride } from '@core/ride/ride';
+import { dateText } from '@core/units/words';
 import type { Database } from '@data/database';
-import { readPathSample } from '@data/rideFixes';
-import { discardRide, findCurrentRide, readRide, shelveRide } from '@data/rides';
+import { readPath, readPathSample } from '@data/rideFixes';
+import { discardRide, findCurrentRide, listFinishedRides, readRide, shelveRide } from '@data/rides';
 import { readRoadbook } from '@data/roadbooks';
 import { listWaypoints } from '@data/waypoints';
 
@@ -27,6 +29,17 @@ export function createRideLog(database: Database, revision: Revision, live: Ride
   }
 
   return {
+    list: (roadbookId: string) => database.read((sql) => listFinishedRides(sql, roadbookId)),
+
+    exportGpx: (id: string) =>
+      database.read(async (sql) => {
+        const ride = await readRide(sql, id);
+        const { name } = await readRoadbook(sql, ride.roadbookId);
+        const stretches = await readPath(sql, id);
+        if (stretches.length === 0) throw new Error('It has no GPS positions.');
+        return rideToGpx(`${dateText(ride.startedAt)} · ${name}`, stretches);
+      }),
+
     readSummary: (id: string) =>
       database.read(async (sql): Promise<RideSummary> => {
         const ride = await readRide(sql, id);

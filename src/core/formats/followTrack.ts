@@ -1,7 +1,13 @@
 import type { Line, Position } from '@core/geo/position';
 import { simplifyLine } from '@core/geo/simplify';
 import { closestPass, distanceM, runningTotalsM } from '@core/geo/sphere';
-import { barePlace, MAX_WAYPOINTS, type Place } from '@core/roadbook/roadbook';
+import {
+  barePlace,
+  FINISH_NAME,
+  MAX_WAYPOINTS,
+  START_NAME,
+  type Place,
+} from '@core/roadbook/roadbook';
 
 export const BEND_TOLERANCE_M = 50;
 
@@ -79,6 +85,6 @@ function interleave(bends: Line, located: Located[]): Place[] {
 }
 
 function bendName(index: number, count: number): string {
-  if (index === 0) return 'Start';
-  return index === count - 1 ? 'Finish' : '';
+  if (index === 0) return START_NAME;
+  return index === count - 1 ? FINISH_NAME : '';
 }

@@ -1,5 +1,6 @@
 import type { Position } from '@core/geo/position';
 import type { GpxFile } from '@core/ports/files';
+import type { PathPoint } from '@core/ride/fix';
 import type { Place, RoadbookContent } from '@core/roadbook/roadbook';
 
 import { buildXml } from './xml';
@@ -19,6 +20,19 @@ export function roadbookToGpx({ name, description, waypoints, track }: RoadbookC
     wpt: waypoints.map(toWpt),
     trk: track.length > 0 ? { name, trkseg } : undefined,
   });
+}
+
+export function rideToGpx(name: string, stretches: PathPoint[][]): GpxFile {
+  const trkseg = stretches.map((stretch) => ({ trkpt: stretch.map(toTimedTrkpt) }));
+  return gpxFile(name, { metadata: { name }, trk: { name, trkseg } });
+}
+
+function toTimedTrkpt(point: PathPoint): object {
+  return {
+    ...coordinates(point),
+    ele: point.altitudeM?.toFixed(1),
+    time: new Date(point.t).toISOString(),
+  };
 }
 
 function gpxFile(title: string, body: object): GpxFile {

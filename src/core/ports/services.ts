@@ -1,3 +1,4 @@
+import type { CuePlayer } from './cues';
 import type { Clock, Stop, Visibility } from './device';
 import type { FileInbox, FileOutbox } from './files';
 import type { Compass, LocationSource } from './location';
@@ -14,6 +15,7 @@ export interface Services {
   location: LocationSource;
   compass: Compass;
   askToNotify(): Promise<void>;
+  cuePlayer: CuePlayer;
   inbox: FileInbox;
   outbox: FileOutbox;
   /** Null in a build that was given no tile address. */

@@ -41,7 +41,8 @@ export function hasMissedWaypoint(ride: Ride): boolean {
 
 /** Reaches, in order, each waypoint that the move to `fix` came within `radiusM` of. */
 export function autoSwitch(before: Ride, fix: Fix, around: Surroundings, radiusM: number): Ride {
-  const { ahead, finish } = around;
+  const { finish } = around;
+  const ahead = around.ahead.filter((target) => target.seq >= before.activeWaypointSeq);
   const [active = finish] = ahead;
   const gapM = distanceM(fix, active);
   if (before.mustLeaveFirst) {

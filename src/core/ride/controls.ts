@@ -31,7 +31,7 @@ export function finish(ride: Ride, at: number): Ride {
 
 function aimAt(ride: Ride, seq: number, mustLeaveFirst: boolean): Ride {
   const trace = { ...ride.trace, approach: null };
-  return { ...ride, activeWaypointSeq: seq, mustLeaveFirst, trace };
+  return { ...ride, activeWaypointSeq: seq, seeksNearest: false, mustLeaveFirst, trace };
 }
 
 /** Previous, Next, Skip and the picker. None of them marks a waypoint reached. */

@@ -11,6 +11,9 @@ export interface Fix extends Position {
   altitudeM: number | null;
 }
 
+/** As much of a fix as a GPX track holds. */
+export type PathPoint = Pick<Fix, 'lat' | 'lon' | 't' | 'altitudeM'>;
+
 export interface AccurateFix extends Fix {
   accuracyM: number;
 }

@@ -20,7 +20,16 @@ export const NO_TRACE: Trace = {
   approach: null,
 };
 
-export interface Ride {
+export interface StartOptions {
+  /** The first accepted fix will make the nearest waypoint the active one. */
+  seeksNearest: boolean;
+  /** No auto-switch: the user presses Reached. */
+  confirmsEachPoint: boolean;
+}
+
+export const USUAL_START: StartOptions = { seeksNearest: false, confirmsEachPoint: false };
+
+export interface Ride extends StartOptions {
   id: string;
   roadbookId: string;
   state: 'active' | 'paused' | 'finished' | 'discarded';
@@ -43,6 +52,9 @@ export interface Ride {
   mustLeaveFirst: boolean;
   /** The finish lies on a place where the ride has already been, as on a loop. */
   hasVisitedFinish: boolean;
+  hasJoinedTrack: boolean;
+  /** How far the track is, while the user is off it. */
+  offTrackM: number | null;
   distanceDoneM: number;
   maxSpeedMs: number;
   trace: Trace;
@@ -50,9 +62,10 @@ export interface Ride {
 
 type RidePlan = Pick<Ride, 'id' | 'roadbookId' | 'startedAt' | 'waypointTotal'>;
 
-export function newRide(plan: RidePlan): Ride {
+export function newRide(plan: RidePlan, options: StartOptions): Ride {
   return {
     ...plan,
+    ...options,
     state: 'active',
     pauseReason: null,
     endedAt: null,
@@ -64,6 +77,8 @@ export function newRide(plan: RidePlan): Ride {
     reachedSeqs: [],
     mustLeaveFirst: false,
     hasVisitedFinish: false,
+    hasJoinedTrack: false,
+    offTrackM: null,
     distanceDoneM: 0,
     maxSpeedMs: 0,
     trace: NO_TRACE,

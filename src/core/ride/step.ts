@@ -1,9 +1,12 @@
 import type { Settings } from '@core/settings';
 
 import { autoSwitch } from './arrival';
+import { chooseWaypoint } from './controls';
 import { isAccurate, type AccurateFix, type Fix } from './fix';
 import { DISSENTERS_TO_START_AGAIN, dissentersAfter } from './jumps';
+import { nearestSeq } from './nearest';
 import { countMovement } from './odometer';
+import { checkTrack } from './offTrack';
 import { NO_TRACE, type Ride } from './ride';
 import type { Surroundings } from './surroundings';
 
@@ -32,8 +35,9 @@ export function stepRide(before: Ride, fix: Fix, around: Surroundings, settings:
 
 function acceptFix(before: Ride, fix: AccurateFix, around: Surroundings, settings: Settings): Ride {
   if (before.state !== 'active') return before;
-  const ahead = around.ahead.filter((target) => target.seq >= before.activeWaypointSeq);
-  const moved = countMovement(before, fix);
-  const ride = autoSwitch(moved, fix, { ...around, ahead }, settings.autoSwitchM);
+  const radiusM = settings.autoSwitchM;
+  let ride = checkTrack(countMovement(before, fix), fix, around.nearestTrack);
+  if (ride.seeksNearest) ride = chooseWaypoint(ride, nearestSeq(around.ahead, fix, radiusM));
+  if (!ride.confirmsEachPoint) ride = autoSwitch(ride, fix, around, radiusM);
   return { ...ride, trace: { ...ride.trace, lastAccepted: fix, dissenters: [] } };
 }

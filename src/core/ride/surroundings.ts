@@ -1,4 +1,4 @@
-import type { Position } from '@core/geo/position';
+import type { Line, Position } from '@core/geo/position';
 import { distanceM } from '@core/geo/sphere';
 import type { Waypoint } from '@core/roadbook/roadbook';
 
@@ -14,10 +14,13 @@ export interface Surroundings {
   /** The active waypoint, then those within the `horizon`. */
   ahead: Target[];
   finish: Target;
+  /** Holds the nearest point of the track. Empty when the roadbook has none. */
+  nearestTrack: Line[];
 }
 
 /** How far past the active waypoint `fix` could take the ride. */
 export function horizon(ride: Ride, fix: Position, radiusM: number): typeof LOOKAHEAD {
+  if (ride.seeksNearest) return { count: ride.waypointTotal, lengthM: 0 };
   const movedM = distanceM(ride.trace.lastAccepted ?? fix, fix);
   return { count: 2 * LOOKAHEAD.count, lengthM: LOOKAHEAD.lengthM + movedM + 2 * radiusM };
 }

@@ -46,6 +46,10 @@ export interface Roadbook {
   routeVersion: number;
 }
 
+/** For the ends of a track that came with no waypoints. */
+export const START_NAME = 'Start';
+export const FINISH_NAME = 'Finish';
+
 export function defaultWaypointName(seq: number): string {
   return `WP ${seq + 1}`;
 }

@@ -10,6 +10,7 @@ import { Text } from '@ui/Text';
 import { Touchable } from '@ui/Touchable';
 
 import { OfflineMapLink } from './OfflineMapLink';
+import { SavedRides } from './SavedRides';
 
 const MAP_HEIGHT = 200;
 
@@ -40,6 +41,7 @@ export function Overview({ route }: { route: Route }) {
       </Column>
       <RouteReadings waypointCount={waypointCount} distanceM={totalDistanceM} units={units} />
       <OfflineMapLink roadbook={route.roadbook} />
+      <SavedRides roadbookId={id} />
     </Column>
   );
 }

@@ -27,8 +27,14 @@ export function RoadbookActions({ roadbook, action }: { roadbook: Roadbook; acti
       router.back();
     });
 
+  const reverse = () =>
+    action.run('The copy was not made.', async () => {
+      router.replace(`/roadbook/${await library.addReversed(id)}`);
+    });
+
   const actions: RowAction[] = [
     ...exporting.actions,
+    { icon: 'swap-horizontal', label: 'Make a reversed copy', onPress: reverse },
     {
       icon: 'trash-can-outline',
       label: 'Delete roadbook',

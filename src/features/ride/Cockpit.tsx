@@ -70,7 +70,7 @@ export function Cockpit({ ride, route }: { ride: Ride; route: Route }) {
       {module === 'measures' && <MeasuresModule {...instruments} />}
       {module === 'map' && <MapModule {...instruments} route={route} />}
       <WaypointSwitcher ride={ride} waypoints={route.waypoints} action={action} />
-      <RideControls isPaused={ride.state === 'paused'} action={action} />
+      <RideControls ride={ride} action={action} />
       <PermissionPrompts access={access} />
     </Column>
   );

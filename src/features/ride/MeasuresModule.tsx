@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { distanceMeasure, shareMeasure, speedMeasure } from '@core/units/measures';
+import { distanceMeasure, durationMeasure, shareMeasure, speedMeasure } from '@core/units/measures';
 import { Bar } from '@ui/Bar';
 import { Column, Rule } from '@ui/layout';
 import { Reading, ReadingRow } from '@ui/Reading';
@@ -31,6 +31,19 @@ export function MeasuresModule({ ride, guidance, freshFix, units }: Instruments)
             <Bar share={guidance.shareDone ?? 0} />
           </Column>
         </Reading>
+      </ReadingRow>
+      <Rule />
+      <ReadingRow fill>
+        <Reading
+          size="title"
+          label="Remaining"
+          measure={distanceMeasure(guidance.remainingM, units)}
+        />
+        <Reading
+          size="title"
+          label="Time to waypoint"
+          measure={durationMeasure(guidance.toWaypointMs)}
+        />
       </ReadingRow>
     </Column>
   );

@@ -17,7 +17,7 @@ import type { Instruments } from './instruments';
 import type { HeadingStore } from './useHeading';
 
 export function OrientationModule({ guidance, fix, heading, units }: Instruments) {
-  const { waypoint, bearingDeg, toWaypointM } = guidance;
+  const { waypoint, bearingDeg, toWaypointM, nextTurnDeg } = guidance;
   const position = fix ? { value: positionText(fix), unit: '' } : UNKNOWN;
   const accuracy = { value: accuracyText(fix?.accuracyM ?? null, units), unit: '' };
   return (
@@ -36,7 +36,18 @@ export function OrientationModule({ guidance, fix, heading, units }: Instruments
       </ReadingRow>
       <Card flush style={styles.card}>
         <ScrollView key={waypoint.seq} contentContainerStyle={styles.notes} persistentScrollbar>
-          <Text variant="title">{waypoint.name}</Text>
+          <Row gap="s" style={styles.heading}>
+            <Text variant="title" style={styles.name}>
+              {waypoint.name}
+            </Text>
+            {nextTurnDeg !== null && (
+              <Text
+                variant="title"
+                tone="action"
+                capped
+              >{`then ${turnText(nextTurnDeg).toLowerCase()}`}</Text>
+            )}
+          </Row>
           <WaypointNotes place={waypoint} />
         </ScrollView>
       </Card>
@@ -64,5 +75,7 @@ function Turn({ heading, bearingDeg }: { heading: HeadingStore; bearingDeg: numb
 const styles = StyleSheet.create({
   card: { flex: 0.8 },
   notes: { padding: space.m, gap: space.xs },
+  heading: { alignItems: 'flex-start' },
+  name: { flex: 1 },
   strip: { justifyContent: 'space-between', flexWrap: 'wrap' },
 });

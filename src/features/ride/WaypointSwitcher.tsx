@@ -32,7 +32,9 @@ export function WaypointSwitcher({ ride, waypoints, action }: Props) {
   const colors = useColors();
   const picker = useSheet();
   const activeSeq = ride.activeWaypointSeq;
-  const title = `${activeSeq + 1}/${waypoints.length} · ${waypoints[activeSeq]?.name}`;
+  const title = ride.seeksNearest
+    ? 'Finding the nearest…'
+    : `${activeSeq + 1}/${waypoints.length} · ${waypoints[activeSeq]?.name}`;
   const firstRow =
     waypoints.length > ROWS_THAT_MAY_FIT ? Math.max(0, activeSeq - ROWS_ABOVE_ACTIVE) : 0;
 

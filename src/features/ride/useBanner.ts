@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { LocationAccess } from '@core/ports/location';
 import { hasMissedWaypoint } from '@core/ride/arrival';
+import { missedText, offTrackText } from '@core/ride/cues';
 import { useApp, useLiveRide, useSettings } from '@state/context';
 import type { Action } from '@state/useAction';
 import { accessBanner } from '@ui/accessBanner';
@@ -25,7 +26,8 @@ export function useBanner({ instruments, access, now, action }: Situation): Bann
   const saveFailure = useLiveRide((live) => live.saveFailure);
   const backgroundBanner = useBackgroundBanner();
   const { openSystemSettings } = app.services.location;
-  const { seq, name } = guidance.waypoint;
+  const { seq } = guidance.waypoint;
+  const offTrack = ride.offTrackM === null ? undefined : offTrackText(ride, settings.units);
   const signal = signalBanner(ride, fix, now, settings);
 
   function failureBanner(): BannerContent | null {
@@ -39,7 +41,8 @@ export function useBanner({ instruments, access, now, action }: Situation): Bann
     const skip = () => action.run('Not skipped.', () => app.ride.chooseWaypoint(seq + 1));
     return {
       icon: 'map-marker-alert-outline',
-      title: `Missed ${seq + 1} · ${name}`,
+      title: missedText(guidance.waypoint),
+      detail: offTrack,
       button: isLast ? undefined : { label: 'Skip', onPress: skip },
     };
   }
@@ -51,6 +54,7 @@ export function useBanner({ instruments, access, now, action }: Situation): Bann
     // Until the first fix there is nothing to guide by, which leaves room for the notice.
     (fix && signal) ??
     missedBanner() ??
+    (offTrack ? { icon: 'map-marker-path', title: offTrack } : null) ??
     backgroundBanner ??
     signal
   );

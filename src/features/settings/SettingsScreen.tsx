@@ -7,6 +7,7 @@ import { distanceText, measureText, shortText } from '@core/units/words';
 import { useApp, useSettings } from '@state/context';
 import { useAction } from '@state/useAction';
 import { LinkCard } from '@ui/ActionRow';
+import { DISPLAY_MODES } from '@ui/displayModes';
 import { Column, Rule } from '@ui/layout';
 import { Notice } from '@ui/Notice';
 import { Header, pagePadding, Screen } from '@ui/Screen';
@@ -54,6 +55,15 @@ export function SettingsScreen() {
               onChange={(units) => change({ units })}
             />
           </Setting>
+          <Rule />
+          <Setting label="Colours" detail="Standard follows the phone’s light or dark mode.">
+            <Segments
+              label="Colours"
+              segments={DISPLAY_MODES}
+              value={settings.display}
+              onChange={(display) => change({ display })}
+            />
+          </Setting>
         </Group>
 
         <Group title="Guidance">
@@ -81,6 +91,13 @@ export function SettingsScreen() {
               onChange={(autoSwitchM) => change({ autoSwitchM })}
             />
           </Setting>
+          <Rule />
+          <Toggle
+            label="Cues"
+            detail="At a waypoint or off the track: a vibration on screen, and a notification with sound in your pocket."
+            value={settings.cues}
+            onChange={(cues) => change({ cues })}
+          />
         </Group>
 
         <Group title="Battery">

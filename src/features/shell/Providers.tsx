@@ -3,6 +3,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { MapFrameContext, type MapFrame } from '@map/frame';
 import type { App } from '@state/app';
@@ -19,12 +20,13 @@ interface Props {
 
 export function Providers({ app, mapFrame, children }: Props) {
   const systemLook = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const display = useStore(app.settings.store, (settings) => settings.display);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
           <AppContext value={app}>
-            <Theme look={systemLook}>
+            <Theme look={display === 'system' ? systemLook : display}>
               <MapFrameContext value={{ Frame: mapFrame }}>
                 <Launch>{children}</Launch>
               </MapFrameContext>

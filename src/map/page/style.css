@@ -31,6 +31,18 @@ body,
   filter: brightness(0.45) saturate(0.8);
 }
 
+[data-tiles='tinted'] .slot img {
+  filter: grayscale(1) invert(1) brightness(1.3);
+}
+
+[data-tiles='tinted'] .slot:not(:empty)::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  background: var(--border);
+  mix-blend-mode: multiply;
+}
+
 .centred {
   display: flex !important;
   align-items: center;

@@ -8,7 +8,7 @@ const postsEvery = (gapM, count) =>
 
 it('spends the same few statements on a late fix as on an early one', async () => {
   const { phone } = await startRide({ roadbooks: [postsEvery(100, 2000)] });
-  const fixes = travel([at(0, 0), at(3000, 0)], { startAt: phone.clock.now() });
+  const fixes = travel([at(-50, 0), at(3050, 0)], { startAt: phone.clock.now() });
   const costOf = (fix) => phone.sqlite.statementsDuring(() => phone.location.toTask([fix]));
 
   const early = await costOf(fixes[0]);

@@ -1,5 +1,5 @@
-import { chooseWaypoint, finish, pause, resume } from '@core/ride/controls';
-import { isUnderWay, newRide } from '@core/ride/ride';
+import { chooseWaypoint, finish, pause, reach, resume } from '@core/ride/controls';
+import { isUnderWay, newRide, USUAL_START } from '@core/ride/ride';
 import { findCurrentRide, shelveRide, writeRide } from '@data/rides';
 import { markRoadbookUsed, readRoadbook } from '@data/roadbooks';
 
@@ -18,14 +18,15 @@ export function createRideSession(context: RideContext) {
     recover: createLifecycle(context, store, engine).recover,
     receiveBackgroundFixes: engine.receiveBackgroundFixes,
 
-    async start(roadbookId: string): Promise<void> {
+    async start(roadbookId: string, options = USUAL_START): Promise<void> {
       const startedAt = services.clock.now();
       const ride = await revision.write(async (sql) => {
         const current = await findCurrentRide(sql);
         if (current && isUnderWay(current)) throw new Error('Another ride is under way.');
         if (current) await shelveRide(sql, current.id);
         const { waypointCount: waypointTotal } = await readRoadbook(sql, roadbookId);
-        const started = newRide({ id: services.newId(), roadbookId, startedAt, waypointTotal });
+        const plan = { id: services.newId(), roadbookId, startedAt, waypointTotal };
+        const started = newRide(plan, options);
         await writeRide(sql, started);
         await markRoadbookUsed(sql, roadbookId, startedAt);
         return started;
@@ -43,6 +44,7 @@ export function createRideSession(context: RideContext) {
     pause: () => engine.command((ride, now) => pause(ride, now, 'user')),
     stop: () => engine.command(finish),
     chooseWaypoint: (seq: number) => engine.command((ride) => chooseWaypoint(ride, seq)),
+    confirmReached: (seq: number) => engine.command((ride, now) => reach(ride, seq, now)),
     acknowledgePause: () => store.setState({ wasPausedInBackground: false }),
   };
 }

@@ -11,7 +11,7 @@ export function Theme({ look, children }: { look: Look; children: ReactNode }) {
   const theme = useMemo(() => paperTheme(look), [look]);
   return (
     <LookContext value={look}>
-      <StatusBar style={isDarkLook(look) ? 'light' : 'dark'} />
+      <StatusBar style={isDarkLook(look) ? 'light' : 'dark'} hidden={look === 'night'} />
       <PaperTheme theme={theme}>{children}</PaperTheme>
     </LookContext>
   );

@@ -39,10 +39,48 @@ const dark: Palette = {
   scrim: '#000000B3',
 };
 
-export const PALETTES = { light, dark };
+const sunlight: Palette = {
+  canvas: '#FFFFFF',
+  card: '#FFFFFF',
+  well: '#EFEFEA',
+  rule: '#000000',
+  text: '#000000',
+  textSoft: '#1C2421',
+  border: '#000000',
+  action: '#00352E',
+  reached: '#0F4A0C',
+  caution: '#702E00',
+  danger: '#960010',
+  route: '#B83400',
+  onFill: '#FFFFFF',
+  highlight: '#FFDD00',
+  onHighlight: '#000000',
+  scrim: '#00000099',
+};
+
+const night: Palette = {
+  canvas: '#000000',
+  card: '#100000',
+  well: '#240000',
+  rule: '#5C0A00',
+  text: '#FF4226',
+  textSoft: '#FF4226',
+  border: '#D41A00',
+  action: '#FF4226',
+  reached: '#FF4226',
+  caution: '#FF4226',
+  danger: '#FF4226',
+  route: '#FF4226',
+  onFill: '#000000',
+  highlight: '#2E0000',
+  onHighlight: '#FF4226',
+  scrim: '#000000B3',
+};
+
+export const PALETTES = { light, dark, sunlight, night };
 
 export type Look = keyof typeof PALETTES;
 
 export function isDarkLook(look: Look): boolean {
-  return look === 'dark';
+  return look === 'dark' || look === 'night';
 }

@@ -1,20 +1,39 @@
 import { ScrollView, useWindowDimensions } from 'react-native';
 
-import { averageSpeedMs } from '@core/ride/ride';
+import { averageSpeedMs, isComplete, type Ride } from '@core/ride/ride';
 import { distanceMeasure, durationMeasure, speedMeasure } from '@core/units/measures';
 import { dateText } from '@core/units/words';
-import { useUnits } from '@state/context';
+import { useApp, useUnits } from '@state/context';
 import type { RideSummary } from '@state/rideLog';
+import { useStored } from '@state/useStored';
 import { Card, Rule } from '@ui/layout';
+import { Loaded } from '@ui/Message';
 import { Reading, ReadingRow } from '@ui/Reading';
 import { RouteSketch } from '@ui/RouteSketch';
-import { pagePadding } from '@ui/Screen';
+import { Header, pagePadding } from '@ui/Screen';
 import { Text } from '@ui/Text';
 import { space } from '@ui/theme/tokens';
 
 const SKETCH_SHARE_OF_HEIGHT = 0.24;
 
-export function RideFigures({ summary: { ride, roadbookName, sketch } }: { summary: RideSummary }) {
+export function RideReport({ rideId, onBack }: { rideId: string; onBack?: () => void }) {
+  const stored = useStored(useApp().rideLog.readSummary, rideId);
+  return (
+    <>
+      <Header
+        title={stored.status === 'ready' ? outcomeOf(stored.value.ride) : 'Ride'}
+        onBack={onBack}
+      />
+      <Loaded data={stored}>{(summary) => <Figures summary={summary} />}</Loaded>
+    </>
+  );
+}
+
+function outcomeOf(ride: Ride): string {
+  return isComplete(ride) ? 'Roadbook complete' : 'Ride stopped';
+}
+
+function Figures({ summary: { ride, roadbookName, sketch } }: { summary: RideSummary }) {
   const units = useUnits();
   const { height } = useWindowDimensions();
   const reached = { value: `${ride.reachedSeqs.length} / ${ride.waypointTotal}`, unit: '' };

@@ -1,0 +1,1 @@
+export { SavedRideScreen as default } from '@features/summary/SavedRideScreen';
