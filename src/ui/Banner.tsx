@@ -17,8 +17,9 @@ export interface BannerContent {
 }
 
 export function Banner({ icon, title, detail, button }: BannerContent) {
+  const { highlight, onHighlight } = useColors();
   return (
-    <Row gap="s" style={[styles.banner, { backgroundColor: useColors().highlight }]}>
+    <Row gap="s" style={[styles.banner, { backgroundColor: highlight, borderColor: onHighlight }]}>
       <Icon name={icon} tone="onHighlight" />
       <Column fill accessible role="alert">
         <Text variant="strong" tone="onHighlight" numberOfLines={2} capped aria-live="polite">
@@ -40,6 +41,7 @@ const styles = StyleSheet.create({
     minHeight: BANNER_HEIGHT,
     borderRadius: radius.card,
     paddingHorizontal: space.s,
-    paddingVertical: space.xs,
+    paddingVertical: space.xs / 2,
+    borderWidth: 1,
   },
 });

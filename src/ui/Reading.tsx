@@ -11,7 +11,7 @@ import { space, typeScale } from './theme/tokens';
 interface Props {
   label: string;
   measure: Measure;
-  size?: 'hero' | 'reading' | 'title' | 'strong';
+  size?: 'hero' | 'reading' | 'page' | 'title' | 'strong';
   children?: ReactNode;
 }
 
@@ -45,7 +45,7 @@ export function ReadingRow({ fill, children }: { fill?: boolean; children: React
       {Children.map(children, (child, index) => (
         <>
           {index > 0 && <Rule vertical />}
-          <Column fill style={{ padding: space.xs }}>
+          <Column fill style={{ paddingHorizontal: space.xs }}>
             {child}
           </Column>
         </>

@@ -1,8 +1,12 @@
+import { createContext, use } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import type { Tone } from './theme/palettes';
 import { useColors } from './theme/Theme';
 import { MAX_FIXED_TEXT_SCALE, typeScale } from './theme/tokens';
+
+/** How far `capped` text may grow. A screen that cannot scroll lowers it to what it has room for. */
+export const TextScaleCap = createContext(MAX_FIXED_TEXT_SCALE);
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -14,9 +18,10 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', tone = 'text', centred, capped, style, ...rest }: Props) {
   const color = useColors()[tone];
+  const cap = use(TextScaleCap);
   return (
     <NativeText
-      maxFontSizeMultiplier={capped ? MAX_FIXED_TEXT_SCALE : undefined}
+      maxFontSizeMultiplier={capped ? cap : undefined}
       style={[
         typeScale[variant],
         { color, fontVariant: ['tabular-nums'] },

@@ -13,6 +13,7 @@ import { OfflineMapLink } from './OfflineMapLink';
 import { SavedRides } from './SavedRides';
 
 const MAP_HEIGHT = 200;
+const LONG_NAME = 40;
 
 export function Overview({ route }: { route: Route }) {
   const { id, routeVersion, name, description, waypointCount, totalDistanceM } = route.roadbook;
@@ -34,7 +35,7 @@ export function Overview({ route }: { route: Route }) {
         </Touchable>
       </Card>
       <Column gap="xs">
-        <Text role="heading" variant="page" capped>
+        <Text role="heading" variant={name.length > LONG_NAME ? 'title' : 'page'} capped>
           {name}
         </Text>
         {description !== '' && <Text tone="textSoft">{description}</Text>}

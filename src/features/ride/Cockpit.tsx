@@ -14,6 +14,7 @@ import { useLocationAccess } from '@state/useLocationAccess';
 import { useNow } from '@state/useNow';
 import { Column } from '@ui/layout';
 import { Segments, type Segment } from '@ui/Segments';
+import { TextScaleCap } from '@ui/Text';
 import { space } from '@ui/theme/tokens';
 
 import type { Instruments } from './instruments';
@@ -25,6 +26,7 @@ import { PermissionPrompts } from './PermissionPrompts';
 import { RideControls } from './RideControls';
 import { StatusLine } from './StatusLine';
 import { useHeading } from './useHeading';
+import { useRoom } from './useRoom';
 import { WaypointSwitcher } from './WaypointSwitcher';
 
 type Module = 'navigation' | 'orientation' | 'measures' | 'map';
@@ -42,6 +44,7 @@ export function Cockpit({ ride, route }: { ride: Ride; route: Route }) {
   const access = useLocationAccess();
   const action = useAction();
   const now = useNow();
+  const { isShort, textScaleCap } = useRoom();
   const [module, setModule] = useState<Module>('navigation');
 
   const isFocused = useIsFocused();
@@ -59,20 +62,29 @@ export function Cockpit({ ride, route }: { ride: Ride; route: Route }) {
     freshFix,
     heading: useHeading(freshFix, needsCompass),
     units: settings.units,
+    isShort,
   };
 
   return (
-    <Column fill gap="s" style={styles.page}>
-      <Segments role="tab" label="Modules" segments={MODULES} value={module} onChange={setModule} />
-      <StatusLine instruments={instruments} access={access} now={now} action={action} />
-      {module === 'navigation' && <NavigationModule {...instruments} />}
-      {module === 'orientation' && <OrientationModule {...instruments} />}
-      {module === 'measures' && <MeasuresModule {...instruments} />}
-      {module === 'map' && <MapModule {...instruments} route={route} />}
-      <WaypointSwitcher ride={ride} waypoints={route.waypoints} action={action} />
-      <RideControls ride={ride} action={action} />
-      <PermissionPrompts access={access} />
-    </Column>
+    <TextScaleCap value={textScaleCap}>
+      <Column fill gap="s" style={styles.page}>
+        <Segments
+          role="tab"
+          label="Modules"
+          segments={MODULES}
+          value={module}
+          onChange={setModule}
+        />
+        <StatusLine instruments={instruments} access={access} now={now} action={action} />
+        {module === 'navigation' && <NavigationModule {...instruments} />}
+        {module === 'orientation' && <OrientationModule {...instruments} />}
+        {module === 'measures' && <MeasuresModule {...instruments} />}
+        {module === 'map' && <MapModule {...instruments} route={route} />}
+        <WaypointSwitcher ride={ride} waypoints={route.waypoints} action={action} />
+        <RideControls ride={ride} action={action} />
+        <PermissionPrompts access={access} />
+      </Column>
+    </TextScaleCap>
   );
 }
 

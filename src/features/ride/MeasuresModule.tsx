@@ -8,7 +8,8 @@ import { space } from '@ui/theme/tokens';
 
 import type { Instruments } from './instruments';
 
-export function MeasuresModule({ ride, guidance, freshFix, units }: Instruments) {
+export function MeasuresModule({ ride, guidance, freshFix, units, isShort }: Instruments) {
+  const size = isShort ? 'page' : 'reading';
   return (
     <Column fill>
       <ReadingRow fill>
@@ -20,13 +21,17 @@ export function MeasuresModule({ ride, guidance, freshFix, units }: Instruments)
       </ReadingRow>
       <Rule />
       <ReadingRow fill>
-        <Reading label="Leg" measure={distanceMeasure(guidance.legM, units)} />
-        <Reading label="Speed" measure={speedMeasure(freshFix?.speedMs ?? null, units)} />
+        <Reading size={size} label="Leg" measure={distanceMeasure(guidance.legM, units)} />
+        <Reading
+          size={size}
+          label="Speed"
+          measure={speedMeasure(freshFix?.speedMs ?? null, units)}
+        />
       </ReadingRow>
       <Rule />
       <ReadingRow fill>
-        <Reading label="Done" measure={distanceMeasure(ride.distanceDoneM, units)} />
-        <Reading label="Of total" measure={shareMeasure(guidance.shareDone)}>
+        <Reading size={size} label="Done" measure={distanceMeasure(ride.distanceDoneM, units)} />
+        <Reading size={size} label="Of total" measure={shareMeasure(guidance.shareDone)}>
           <Column style={styles.bar}>
             <Bar share={guidance.shareDone ?? 0} />
           </Column>

@@ -14,7 +14,8 @@ function trueDirection(deg: number | null) {
   return { value: directionText(deg), unit: deg === null ? '' : 'true' };
 }
 
-export function NavigationModule({ guidance, freshFix, heading, units }: Instruments) {
+export function NavigationModule({ guidance, freshFix, heading, units, isShort }: Instruments) {
+  const size = isShort ? 'title' : 'reading';
   // At rest the receiver's course is noise.
   const courseDeg = freshFix && reportsMovement(freshFix) ? freshFix.courseDeg : null;
   return (
@@ -36,8 +37,8 @@ export function NavigationModule({ guidance, freshFix, heading, units }: Instrum
         measure={distanceMeasure(guidance.toWaypointM, units)}
       />
       <ReadingRow>
-        <Reading label="Course" measure={trueDirection(courseDeg)} />
-        <Reading label="Bearing" measure={trueDirection(guidance.bearingDeg)} />
+        <Reading size={size} label="Course" measure={trueDirection(courseDeg)} />
+        <Reading size={size} label="Bearing" measure={trueDirection(guidance.bearingDeg)} />
       </ReadingRow>
     </Column>
   );

@@ -16,25 +16,43 @@ import { HeadingNote } from './HeadingNote';
 import type { Instruments } from './instruments';
 import type { HeadingStore } from './useHeading';
 
-export function OrientationModule({ guidance, fix, heading, units }: Instruments) {
+export function OrientationModule({ guidance, fix, heading, units, isShort }: Instruments) {
   const { waypoint, bearingDeg, toWaypointM, nextTurnDeg } = guidance;
   const position = fix ? { value: positionText(fix), unit: '' } : UNKNOWN;
   const accuracy = { value: accuracyText(fix?.accuracyM ?? null, units), unit: '' };
+  const arrow = (
+    <Dial>
+      {bearingDeg !== null && (
+        <Pointer heading={heading} towardsDeg={bearingDeg}>
+          <Arrow reach={96} />
+        </Pointer>
+      )}
+    </Dial>
+  );
+  const turn = <Turn heading={heading} bearingDeg={bearingDeg} />;
+  const distance = <Reading label="To waypoint" measure={distanceMeasure(toWaypointM, units)} />;
+
   return (
     <Column fill gap="s">
-      <Dial>
-        {bearingDeg !== null && (
-          <Pointer heading={heading} towardsDeg={bearingDeg}>
-            <Arrow reach={96} />
-          </Pointer>
-        )}
-      </Dial>
+      {isShort ? (
+        <Row>
+          <Column style={styles.smallArrow}>{arrow}</Column>
+          <Column fill>
+            {turn}
+            {distance}
+          </Column>
+        </Row>
+      ) : (
+        <Column gap="s" style={styles.largeArrow}>
+          {arrow}
+          <ReadingRow>
+            {turn}
+            {distance}
+          </ReadingRow>
+        </Column>
+      )}
       <HeadingNote heading={heading} />
-      <ReadingRow>
-        <Turn heading={heading} bearingDeg={bearingDeg} />
-        <Reading label="To waypoint" measure={distanceMeasure(toWaypointM, units)} />
-      </ReadingRow>
-      <Card flush style={styles.card}>
+      <Card flush fill>
         <ScrollView key={waypoint.seq} contentContainerStyle={styles.notes} persistentScrollbar>
           <Row gap="s" style={styles.heading}>
             <Text variant="title" style={styles.name}>
@@ -73,9 +91,11 @@ function Turn({ heading, bearingDeg }: { heading: HeadingStore; bearingDeg: numb
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 0.8 },
+  smallArrow: { width: 128, height: 128, marginLeft: space.m },
+  largeArrow: { flex: 2.2, justifyContent: 'center' },
   notes: { padding: space.m, gap: space.xs },
-  heading: { alignItems: 'flex-start' },
-  name: { flex: 1 },
+  // The turn sits beside a short name, and above a long one.
+  heading: { flexWrap: 'wrap-reverse', justifyContent: 'space-between', rowGap: 0 },
+  name: { flexShrink: 1 },
   strip: { justifyContent: 'space-between', flexWrap: 'wrap' },
 });

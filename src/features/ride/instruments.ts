@@ -15,4 +15,6 @@ export interface Instruments {
   freshFix: Fix | null;
   heading: HeadingStore;
   units: Units;
+  /** The phone has no height to spare, so the lesser figures are drawn smaller. */
+  isShort: boolean;
 }

@@ -14,7 +14,8 @@ import { Header, pagePadding } from '@ui/Screen';
 import { Text } from '@ui/Text';
 import { space } from '@ui/theme/tokens';
 
-const SKETCH_SHARE_OF_HEIGHT = 0.24;
+/** The sketch takes what height the figures leave. */
+const sketchHeight = (windowHeight: number) => Math.min(240, Math.max(110, windowHeight - 600));
 
 export function RideReport({ rideId, onBack }: { rideId: string; onBack?: () => void }) {
   const stored = useStored(useApp().rideLog.readSummary, rideId);
@@ -39,8 +40,11 @@ function Figures({ summary: { ride, roadbookName, sketch } }: { summary: RideSum
   const reached = { value: `${ride.reachedSeqs.length} / ${ride.waypointTotal}`, unit: '' };
   return (
     <ScrollView contentContainerStyle={pagePadding}>
-      <Text tone="textSoft">{`${roadbookName} · ${dateText(ride.startedAt)}`}</Text>
-      <RouteSketch sketch={sketch} height={height * SKETCH_SHARE_OF_HEIGHT} wide />
+      <Text
+        tone="textSoft"
+        numberOfLines={1}
+      >{`${dateText(ride.startedAt)} · ${roadbookName}`}</Text>
+      <RouteSketch sketch={sketch} height={sketchHeight(height)} wide />
       <Reading
         size={ride.waypointTotal < 100 ? 'hero' : 'reading'}
         label="Waypoints reached"
