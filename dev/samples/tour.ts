@@ -3,7 +3,7 @@ import { barePlace, type RoadbookContent } from '@core/roadbook/roadbook';
 import { at, roadbook } from '@dev/samples/terrain';
 
 /** A road that winds north-east at three scales, with a point every `stepM`. */
-export function windingRoad(pointCount: number, stepM: number): Line {
+function windingRoad(pointCount: number, stepM: number): Line {
   let eastM = 0;
   let northM = 0;
   return Array.from({ length: pointCount }, (_, index) => {

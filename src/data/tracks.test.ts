@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { closestPass } from '@core/geo/sphere';
-import { tour } from '@dev/bench/inputs';
 import { at } from '@dev/samples/terrain';
+import { tour } from '@dev/samples/tour';
 import { install } from '@dev/testing/headless';
 
 import { readOutline, readOutlineNear } from './tracks';
