@@ -2,12 +2,20 @@ import type { Sql } from '@core/ports/sql';
 import type { Ride } from '@core/ride/ride';
 
 /** What queries need is in columns. The rest changes as one with every fix, and is JSON. */
-type Row = Pick<Ride, 'id' | 'roadbookId' | 'state' | 'startedAt'> & { progress: string };
+interface Row extends Pick<Ride, 'id' | 'roadbookId' | 'state' | 'startedAt'> {
+  reachedSeqs: string;
+  progress: string;
+}
 
-const SELECT_RIDES = 'SELECT id, roadbookId, state, startedAt, progress FROM rides';
+const SELECT_RIDES = 'SELECT id, roadbookId, state, startedAt, reachedSeqs, progress FROM rides';
 
-function fromRow({ progress, ...columns }: Row): Ride {
-  return { ...columns, ...(JSON.parse(progress) as Omit<Ride, keyof Row>) };
+function fromRow({ reachedSeqs, progress, ...columns }: Row): Ride {
+  const rest = JSON.parse(progress) as Omit<Ride, keyof Row>;
+  return { ...columns, ...rest, reachedSeqs: JSON.parse(reachedSeqs) as number[] };
+}
+
+function progressOf({ id, roadbookId, state, startedAt, reachedSeqs, ...rest }: Ride): string {
+  return JSON.stringify(rest);
 }
 
 /** The ride that is under way, or that has ended and whose summary the user has yet to close. */
@@ -29,13 +37,21 @@ export async function listFinishedRides(sql: Sql, roadbookId: string): Promise<R
 }
 
 /** A new ride becomes the current one. The schema refuses a second. */
-export async function writeRide(sql: Sql, ride: Ride): Promise<void> {
-  const { id, roadbookId, state, startedAt, ...progress } = ride;
+export async function insertRide(sql: Sql, ride: Ride): Promise<void> {
+  const { id, roadbookId, state, startedAt, reachedSeqs } = ride;
   await sql.run(
-    `INSERT INTO rides (id, roadbookId, startedAt, state, progress, isCurrent)
-     VALUES (?1, ?2, ?3, ?4, ?5, 1)
-     ON CONFLICT (id) DO UPDATE SET state = ?4, progress = ?5`,
-    [id, roadbookId, startedAt, state, JSON.stringify(progress)],
+    `INSERT INTO rides (id, roadbookId, state, startedAt, reachedSeqs, progress, isCurrent)
+     VALUES (?, ?, ?, ?, ?, ?, 1)`,
+    [id, roadbookId, state, startedAt, JSON.stringify(reachedSeqs), progressOf(ride)],
+  );
+}
+
+/** The reached list grows all day, so it is written only when it has changed. */
+export async function updateRide(sql: Sql, before: Ride, ride: Ride): Promise<void> {
+  const reached = ride.reachedSeqs === before.reachedSeqs ? null : JSON.stringify(ride.reachedSeqs);
+  await sql.run(
+    'UPDATE rides SET state = ?, reachedSeqs = coalesce(?, reachedSeqs), progress = ? WHERE id = ?',
+    [ride.state, reached, progressOf(ride), ride.id],
   );
 }
 

@@ -59,6 +59,7 @@ export const MIGRATIONS = [
     state TEXT NOT NULL CHECK (state IN ('active', 'paused', 'finished', 'discarded')),
     startedAt INTEGER NOT NULL,
     isCurrent INTEGER NOT NULL,
+    reachedSeqs TEXT NOT NULL,
     progress TEXT NOT NULL
   );
   CREATE INDEX ridesByRoadbook ON rides (roadbookId, startedAt);

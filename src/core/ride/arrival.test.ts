@@ -2,7 +2,7 @@ import { at, fixAt, travel } from '@dev/samples/terrain';
 import { rideThrough } from '@dev/testing/rideThrough';
 
 import { hasMissedWaypoint } from './arrival';
-import { chooseWaypoint } from './controls';
+import { chooseWaypoint, pause, resume } from './controls';
 
 const along = (...corners) => travel(corners, { startAt: 0 });
 
@@ -109,8 +109,34 @@ describe('a missed waypoint', () => {
     expect(ride.reachedSeqs).toEqual([8]);
   });
 
+  it('is passed within one long move, as under energy saver', () => {
+    const fixes = [fixAt(at(0, 0), 0), fixAt(at(460, 0), 20_000)];
+
+    const ride = rideThrough([at(150, 0), at(300, 45), at(450, 0), at(600, 0)], fixes);
+
+    expect(ride.reachedSeqs).toEqual([0, 2]);
+  });
+
+  it('does not stall a ride that starts just past it', () => {
+    expect(rideThrough(offTheRoad, along(at(700, 0), at(1500, 0))).reachedSeqs).toEqual([1, 2]);
+  });
+
+  it('does not stall a ride that comes out of a tunnel far beyond it', () => {
+    const posts = Array.from({ length: 30 }, (_, index) => at(100 * index, 0));
+
+    const ride = rideThrough(posts, along(at(0, 0), at(2900, 0)).toSpliced(100, 300));
+
+    expect(ride.state).toBe('finished');
+  });
+
+  it('is still missed after a pause', () => {
+    const missed = rideThrough(offTheRoad, along(at(0, 0), at(650, 0)));
+
+    expect(hasMissedWaypoint(resume(pause(missed, 0, 'user'), 0))).toBe(true);
+  });
+
   it('does not end a loop when the user turns back to its start', () => {
-    const loop = [at(0, 0), at(1000, 0), at(0, 0)];
+    const loop = [at(0, 0), at(1000, 0), at(0, 25), at(0, 0)];
 
     expect(rideThrough(loop, along(at(-200, 0), at(800, 0), at(0, 0))).state).toBe('active');
   });
@@ -134,6 +160,13 @@ describe('going back to a reached waypoint', () => {
 
   it('keeps it active while the user passes the next one', () => {
     expect(activeAfter(at(0, 0), at(400, 0))).toBe(0);
+  });
+
+  it('does not stop later waypoints from being missed', () => {
+    const reachedTwo = { ...wentBack, reachedSeqs: [0, 1] };
+    const fixes = travel([at(0, 80), at(0, 0), at(300, 70), at(900, 0)], { startAt: 60_000 });
+
+    expect(rideThrough(waypoints, fixes, reachedTwo).state).toBe('finished');
   });
 
   it('moves on once the user has left and returned', () => {

@@ -3,9 +3,9 @@ import { closestPass, distanceM } from '@core/geo/sphere';
 
 import { approachAfter } from './approach';
 import { reach } from './controls';
-import type { Fix } from './fix';
+import type { AccurateFix, Fix } from './fix';
 import type { Ride } from './ride';
-import { LOOKAHEAD, type Surroundings, type Target } from './surroundings';
+import { isWithinLookahead, type Surroundings, type Target } from './surroundings';
 
 /** Over a longer gap, a straight line says little about where the user went. */
 const MAX_BRIDGED_GAP_MS = 30_000;
@@ -15,55 +15,63 @@ function moveStart(previous: Fix | null, fix: Fix): Position {
   return previous && fix.t - previous.t <= MAX_BRIDGED_GAP_MS ? previous : fix;
 }
 
-/** Whether arriving at `target` moves the ride on, though `missed` is the active waypoint. */
-function canRejoinAt(ride: Ride, missed: Target, target: Target, finish: Target): boolean {
-  if (target.seq === finish.seq && ride.hasVisitedFinish) return false;
-  return (
-    target.seq - missed.seq <= LOOKAHEAD.count || target.alongM - missed.alongM <= LOOKAHEAD.lengthM
-  );
+function isSamePlace(a: Position, b: Position, radiusM: number): boolean {
+  return distanceM(a, b) <= 2 * radiusM;
 }
 
-/** Two places are one when their circles overlap. */
-function noteVisit(ride: Ride, place: Position, finish: Target, radiusM: number): Ride {
-  return distanceM(place, finish) <= 2 * radiusM ? { ...ride, hasVisitedFinish: true } : ride;
-}
-
-function followApproach(ride: Ride, gapM: number, radiusM: number): Ride {
-  // The user chose to go back to this one, so the ride must not skip it for them.
-  if (ride.reachedSeqs.includes(ride.activeWaypointSeq)) return ride;
-  const approach = approachAfter(ride.trace.approach, gapM, radiusM);
-  return { ...ride, trace: { ...ride.trace, approach } };
+/** By more than the fix's own error, or jitter at the edge would count as leaving and returning. */
+function isClearOf(target: Target, fix: AccurateFix, radiusM: number): boolean {
+  return distanceM(fix, target) > radiusM + fix.accuracyM;
 }
 
 export function hasMissedWaypoint(ride: Ride): boolean {
-  return ride.trace.approach?.isMissed ?? false;
+  return ride.approach?.isMissed ?? false;
 }
 
 /** Reaches, in order, each waypoint that the move to `fix` came within `radiusM` of. */
-export function autoSwitch(before: Ride, fix: Fix, around: Surroundings, radiusM: number): Ride {
-  const { finish } = around;
+export function autoSwitch(
+  before: Ride,
+  fix: AccurateFix,
+  around: Surroundings,
+  radiusM: number,
+): Ride {
   const ahead = around.ahead.filter((target) => target.seq >= before.activeWaypointSeq);
-  const [active = finish] = ahead;
-  const gapM = distanceM(fix, active);
-  if (before.mustLeaveFirst) {
-    return { ...before, mustLeaveFirst: gapM <= radiusM + (fix.accuracyM ?? 0) };
+  let [active = around.finish] = ahead;
+  if (before.revisit === 'mustLeave') {
+    return isClearOf(active, fix, radiusM) ? { ...before, revisit: 'mayReturn' } : before;
   }
 
-  let ride = followApproach(before, gapM, radiusM);
-  if (ride.distanceDoneM === 0) ride = noteVisit(ride, fix, finish, radiusM);
+  const isAtFinish = (place: Position) => isSamePlace(place, around.finish, radiusM);
+  const visit = (ride: Ride, place: Position) =>
+    isAtFinish(place) ? { ...ride, hasVisitedFinish: true } : ride;
 
+  /** Never at a finish where the ride has already been, so that turning back does not end it. */
+  function canRejoinAt({ approach, hasVisitedFinish }: Ride, target: Target): boolean {
+    if (!approach?.hasLeft || (hasVisitedFinish && isAtFinish(target))) return false;
+    return isWithinLookahead(active, target, approach.gapM);
+  }
+
+  let ride = before.distanceDoneM === 0 ? visit(before, fix) : before;
   let from = moveStart(ride.trace.lastAccepted, fix);
-  for (const target of ahead) {
-    const isDue =
-      target.seq === ride.activeWaypointSeq ||
-      (hasMissedWaypoint(ride) && canRejoinAt(ride, active, target, finish));
-    if (!isDue) break;
+  for (const [index, target] of ahead.entries()) {
+    const isActive = target.seq === ride.activeWaypointSeq;
+    if (!isActive && !canRejoinAt(ride, target)) break;
 
     const pass = closestPass(target, from, fix);
     if (pass.gapM <= radiusM) {
-      ride = noteVisit(reach(ride, target.seq, fix.t), target, finish, radiusM);
+      ride = visit(reach(ride, target.seq, fix.t), target);
       // Only the rest of the move can reach the next one, or a hairpin would count twice.
       from = between(from, fix, pass.share);
+    } else if (isActive && ride.revisit === null) {
+      const gapM = distanceM(fix, target);
+      const isNearerToNext = distanceM(fix, ahead[index + 1] ?? target) < gapM;
+      const sighting = {
+        passM: distanceM(between(from, fix, pass.share), target),
+        gapM,
+        isNearerToNext,
+      };
+      ride = { ...ride, approach: approachAfter(ride.approach, sighting, radiusM) };
+      active = target;
     }
   }
   return ride;

@@ -29,20 +29,19 @@ export function finish(ride: Ride, at: number): Ride {
   };
 }
 
-function aimAt(ride: Ride, seq: number, mustLeaveFirst: boolean): Ride {
-  const trace = { ...ride.trace, approach: null };
-  return { ...ride, activeWaypointSeq: seq, seeksNearest: false, mustLeaveFirst, trace };
+function aimAt(ride: Ride, seq: number, revisit: Ride['revisit']): Ride {
+  return { ...ride, activeWaypointSeq: seq, seeksNearest: false, approach: null, revisit };
 }
 
 /** Previous, Next, Skip and the picker. None of them marks a waypoint reached. */
 export function chooseWaypoint(ride: Ride, seq: number): Ride {
   if (!isUnderWay(ride) || seq < 0 || seq >= ride.waypointTotal) return ride;
-  return aimAt(ride, seq, ride.reachedSeqs.includes(seq));
+  return aimAt(ride, seq, ride.reachedSeqs.includes(seq) ? 'mustLeave' : null);
 }
 
 /** Marks `seq` reached, then goes on to the next waypoint or finishes. */
 export function reach(ride: Ride, seq: number, at: number): Ride {
   const isNew = !ride.reachedSeqs.includes(seq);
   const marked = isNew ? { ...ride, reachedSeqs: [...ride.reachedSeqs, seq] } : ride;
-  return seq === ride.waypointTotal - 1 ? finish(marked, at) : aimAt(marked, seq + 1, false);
+  return seq === ride.waypointTotal - 1 ? finish(marked, at) : aimAt(marked, seq + 1, null);
 }

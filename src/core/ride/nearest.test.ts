@@ -5,7 +5,7 @@ import { nearestSeq } from './nearest';
 
 function nearestOf(line, here) {
   const targets = runningTotalsM(line).map((alongM, seq) => ({ ...line[seq], seq, alongM }));
-  return nearestSeq(targets, here, 30);
+  return nearestSeq(targets, here);
 }
 
 it('picks the nearest waypoint', () => {
@@ -13,7 +13,7 @@ it('picks the nearest waypoint', () => {
 });
 
 it('picks the start of a loop, though its finish is a little nearer', () => {
-  expect(nearestOf([at(0, 0), at(1000, 0), at(0, 20)], at(0, 100))).toBe(0);
+  expect(nearestOf([at(0, 0), at(1000, 0), at(0, 150)], at(0, 140))).toBe(0);
 });
 
 it('does not take a close neighbour for an earlier pass', () => {

@@ -1,3 +1,4 @@
+import { lengthM } from '@core/geo/sphere';
 import { at, fixAt, travel } from '@dev/samples/terrain';
 import { rideThrough } from '@dev/testing/rideThrough';
 
@@ -39,6 +40,25 @@ it('loses under 5% on slow switchbacks', () => {
   const corners = Array.from({ length: 11 }, (_, index) => at(80 * (index % 2), 18 * index));
 
   expect(doneM(travel(corners, { startAt: 0, speedMs: 0.8 }))).toBeGreaterThan(0.95 * 820);
+});
+
+it.each([50, 60, 70, 80])(
+  'loses under 5%% on %d m switchbacks too slow to report a speed',
+  (widthM) => {
+    const corners = Array.from({ length: 31 }, (_, index) => at(widthM * (index % 2), 12 * index));
+
+    expect(doneM(travel(corners, { startAt: 0, speedMs: 0.4 }))).toBeGreaterThan(
+      0.95 * lengthM(corners),
+    );
+  },
+);
+
+it('takes no top speed from one stray fix that lacks a speed', () => {
+  const walk = travel([at(0, 0), at(100, 0)], { startAt: 0, speedMs: 1 });
+
+  expect(
+    rideThrough(farAway, walk.with(50, fixAt(at(50, 45), 50_000, { speedMs: 0 }))).maxSpeedMs,
+  ).toBe(1);
 });
 
 it('takes the top speed from the receiver', () => {

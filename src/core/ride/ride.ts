@@ -8,16 +8,17 @@ export interface Trace {
   lastAccepted: AccurateFix | null;
   /** Where distance was last added. */
   lastCounted: AccurateFix | null;
+  /** The furthest that the position has gone from there, before any turning back. */
+  apex: AccurateFix | null;
   /** Fixes in a row that agree with each other and not with `lastAccepted`. */
   dissenters: AccurateFix[];
-  approach: Approach | null;
 }
 
 export const NO_TRACE: Trace = {
   lastAccepted: null,
   lastCounted: null,
+  apex: null,
   dissenters: [],
-  approach: null,
 };
 
 export interface StartOptions {
@@ -48,8 +49,9 @@ export interface Ride extends StartOptions {
   /** The roadbook's count at the start, so that a later edit does not rewrite the ride. */
   waypointTotal: number;
   reachedSeqs: number[];
-  /** The user went back to a reached waypoint, and has not left its radius yet. */
-  mustLeaveFirst: boolean;
+  approach: Approach | null;
+  /** Set when the user has gone back to a reached waypoint, which the ride then never skips. */
+  revisit: 'mustLeave' | 'mayReturn' | null;
   /** The finish lies on a place where the ride has already been, as on a loop. */
   hasVisitedFinish: boolean;
   hasJoinedTrack: boolean;
@@ -75,7 +77,8 @@ export function newRide(plan: RidePlan, options: StartOptions): Ride {
     lastFixAt: null,
     activeWaypointSeq: 0,
     reachedSeqs: [],
-    mustLeaveFirst: false,
+    approach: null,
+    revisit: null,
     hasVisitedFinish: false,
     hasJoinedTrack: false,
     offTrackM: null,

@@ -52,6 +52,14 @@ describe('a jump', () => {
     expect(rideThrough([at(500, 3000)], replacing(50, wild)).reachedSeqs).toEqual([]);
   });
 
+  it('is not believed just because it lands ahead of a fast car', () => {
+    const drive = travel([at(0, 0), at(900, 0)], { startAt: 0, speedMs: 30 });
+
+    expect(
+      rideThrough([at(350, 50)], drive.with(10, fixAt(at(350, 50), 10_000))).reachedSeqs,
+    ).toEqual([]);
+  });
+
   it('does not block the ride when it is the first fix', () => {
     expect(rideThrough(farAway, replacing(0, wild)).distanceDoneM).toBeCloseTo(990, 0);
   });

@@ -35,9 +35,9 @@ export function stepRide(before: Ride, fix: Fix, around: Surroundings, settings:
 
 function acceptFix(before: Ride, fix: AccurateFix, around: Surroundings, settings: Settings): Ride {
   if (before.state !== 'active') return before;
-  const radiusM = settings.autoSwitchM;
+
   let ride = checkTrack(countMovement(before, fix), fix, around.nearestTrack);
-  if (ride.seeksNearest) ride = chooseWaypoint(ride, nearestSeq(around.ahead, fix, radiusM));
-  if (!ride.confirmsEachPoint) ride = autoSwitch(ride, fix, around, radiusM);
+  if (ride.seeksNearest) ride = chooseWaypoint(ride, nearestSeq(around.ahead, fix));
+  if (!ride.confirmsEachPoint) ride = autoSwitch(ride, fix, around, settings.autoSwitchM);
   return { ...ride, trace: { ...ride.trace, lastAccepted: fix, dissenters: [] } };
 }

@@ -5,7 +5,10 @@ import type { Waypoint } from '@core/roadbook/roadbook';
 import type { Ride } from './ride';
 
 /** After a miss the ride looks this many waypoints ahead, or this far, whichever is more. */
-export const LOOKAHEAD = { count: 3, lengthM: 500 };
+const LOOKAHEAD = { count: 3, lengthM: 500 };
+
+/** Bounds what one fix reads, however far the user has gone. */
+const MAX_OVERSHOOT_M = 5000;
 
 export type Target = Pick<Waypoint, 'seq' | 'lat' | 'lon' | 'alongM'>;
 
@@ -18,9 +21,22 @@ export interface Surroundings {
   nearestTrack: Line[];
 }
 
+/** It starts from where the user has got to, or a tunnel would carry them past all of it. */
+function lookaheadM(overshootM: number): number {
+  return LOOKAHEAD.lengthM + Math.min(overshootM, MAX_OVERSHOOT_M);
+}
+
+export function isWithinLookahead(missed: Target, target: Target, overshootM: number): boolean {
+  return (
+    target.seq - missed.seq <= LOOKAHEAD.count ||
+    target.alongM - missed.alongM <= lookaheadM(overshootM)
+  );
+}
+
 /** How far past the active waypoint `fix` could take the ride. */
 export function horizon(ride: Ride, fix: Position, radiusM: number): typeof LOOKAHEAD {
   if (ride.seeksNearest) return { count: ride.waypointTotal, lengthM: 0 };
   const movedM = distanceM(ride.trace.lastAccepted ?? fix, fix);
-  return { count: 2 * LOOKAHEAD.count, lengthM: LOOKAHEAD.lengthM + movedM + 2 * radiusM };
+  const overshootM = ride.approach?.hasLeft ? ride.approach.gapM : 0;
+  return { count: 2 * LOOKAHEAD.count, lengthM: lookaheadM(overshootM + movedM) + 2 * radiusM };
 }

@@ -9,6 +9,7 @@ import {
   press,
   reading,
   screen,
+  wait,
 } from '@dev/testing/screens';
 
 async function travelInPocket(phone, corners) {
@@ -80,6 +81,7 @@ describe('a killed app', () => {
     phone.clock.skip(11 * 60_000);
 
     await killAndReopen(phone);
+    await wait(3000);
 
     expect(screen.getByText('Paused at your last position')).toBeVisible();
   });

@@ -1,3 +1,4 @@
+import type { LocationAccess } from '@core/ports/location';
 import type { Fix } from '@core/ride/fix';
 import type { Ride } from '@core/ride/ride';
 import { samplingFor } from '@core/ride/sampling';
@@ -18,6 +19,12 @@ export function pauseBanner({ state, pauseReason }: Ride): BannerContent | null 
         detail: 'Waybead was closed for over 10 minutes. Nothing since then is counted.',
       }
     : { icon: 'pause', title: 'Paused', detail: 'GPS is off until you resume.' };
+}
+
+export function whyNotInBackground(settings: Settings, access: LocationAccess): string {
+  if (!settings.backgroundNav) return 'Background navigation is off in Settings.';
+  if (access.background !== 'granted') return 'Location is not allowed “always”. See Settings.';
+  return 'The phone would not run GPS in the background.';
 }
 
 export function signalBanner(

@@ -56,7 +56,7 @@ it('reaches waypoints again after Pause and Resume', async () => {
 
 it('says so when a press cannot be stored', async () => {
   const phone = await openRide();
-  phone.sqlite.failOn(/INTO rides/);
+  phone.sqlite.failOn(/UPDATE rides/);
 
   await press('Pause');
 

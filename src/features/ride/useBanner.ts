@@ -8,7 +8,7 @@ import type { Action } from '@state/useAction';
 import { accessBanner } from '@ui/accessBanner';
 import type { BannerContent } from '@ui/Banner';
 
-import { pauseBanner, signalBanner } from './banners';
+import { pauseBanner, signalBanner, whyNotInBackground } from './banners';
 import type { Instruments } from './instruments';
 
 export interface Situation {
@@ -24,7 +24,7 @@ export function useBanner({ instruments, access, now, action }: Situation): Bann
   const app = useApp();
   const settings = useSettings();
   const saveFailure = useLiveRide((live) => live.saveFailure);
-  const backgroundBanner = useBackgroundBanner();
+  const backgroundBanner = useBackgroundBanner(access);
   const { openSystemSettings } = app.services.location;
   const { seq } = guidance.waypoint;
   const offTrack = ride.offTrackM === null ? undefined : offTrackText(ride, settings.units);
@@ -61,15 +61,13 @@ export function useBanner({ instruments, access, now, action }: Situation): Bann
 }
 
 /** Says that the ride does not run in the background: at the start, and after each return. */
-function useBackgroundBanner(): BannerContent | null {
+function useBackgroundBanner(access: LocationAccess): BannerContent | null {
   const { acknowledgePause } = useApp().ride;
   const isUnavailable = useLiveRide((live) => live.backgroundTask === 'unavailable');
   const wasPaused = useLiveRide((live) => live.wasPausedInBackground);
   const [isWarned, setIsWarned] = useState(false);
   const icon = 'cellphone-off';
-  const detail = useSettings().backgroundNav
-    ? 'Background navigation needs location allowed “always”.'
-    : 'Background navigation is off in Settings.';
+  const detail = whyNotInBackground(useSettings(), access);
 
   function acknowledge(): void {
     acknowledgePause();

@@ -40,9 +40,41 @@ describe('a start with no screen', () => {
   it('does not count the drive home that woke it', async () => {
     const phone = await killedInBackground();
 
-    await phone.location.toTask([fixAt(at(-9000, 0), phone.clock.now() + HOUR)]);
+    const cached = fixAt(at(-200, 0), phone.clock.now() + 1000);
+    phone.clock.skip(HOUR);
+
+    await phone.location.toTask([cached]);
+    await phone.location.toTask([fixAt(at(-9000, 0), phone.clock.now())]);
 
     expect(await storedRide(phone)).toMatchObject({ state: 'paused', distanceDoneM: 0 });
+  });
+
+  it('carries on after a long rest under energy saver', async () => {
+    const phone = await killedInBackground({ settings: { energySaver: true } });
+    phone.clock.skip(HOUR);
+
+    await phone.location.toTask([fixAt(at(-185, 0), phone.clock.now())]);
+
+    expect((await storedRide(phone)).state).toBe('active');
+  });
+
+  it('keeps a quarter of an hour of fixes that arrive in a burst just after the app opens', async () => {
+    const phone = await killedInBackground();
+    const fixes = travel([at(-200, 0), at(700, 0)], {
+      startAt: phone.clock.now(),
+      speedMs: 1,
+      everyS: 10,
+    });
+    phone.clock.skip(HOUR / 4);
+
+    await restart(phone).open();
+    await Promise.all(fixes.map((fix) => phone.location.toTask([fix])));
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(await storedRide(phone)).toMatchObject({
+      state: 'active',
+      distanceDoneM: expect.closeTo(900, 0),
+    });
   });
 });
 
@@ -64,13 +96,27 @@ describe('returning to the app', () => {
     });
   });
 
-  it('counts a held fix when the user stops at once', async () => {
+  it('counts a queued batch when the user stops at once', async () => {
     const { app, phone } = await startRide();
     await setBackground(phone, true);
     await setBackground(phone, false);
-    phone.location.toWatch(fixAt(gate, phone.clock.now()));
 
-    await app.ride.stop();
+    const stopped = app.ride.stop();
+    await phone.location.toTask([fixAt(gate, phone.clock.now())]);
+    await Promise.all([stopped, jest.advanceTimersByTimeAsync(3000)]);
+
+    expect(await storedRide(phone)).toMatchObject({ state: 'finished', reachedSeqs: [0] });
+  });
+
+  it('counts a queued batch when the watch wakes before the app does', async () => {
+    const { phone } = await startRide();
+    const fixes = travel([at(-200, 0), at(500, 0)], { startAt: phone.clock.now() });
+    await phone.location.toTask(fixes.slice(0, 1));
+    await setBackground(phone, true);
+
+    phone.location.toWatch(fixes.at(-1));
+    await setBackground(phone, false);
+    await phone.location.toTask(fixes);
 
     expect((await storedRide(phone)).reachedSeqs).toEqual([0]);
   });

@@ -16,10 +16,12 @@ export function createLifecycle(context: RideContext, store: RideStore, engine: 
 
   async function leaveApp(isOurDialog: boolean): Promise<void> {
     // Timers stop in the background, so held fixes would wait for good.
-    await engine.holdBack.release();
+    engine.holdBack.endNow();
+    // The task may still be starting.
+    await engine.syncTracking();
     const { ride, backgroundTask } = store.getState();
     if (ride?.state !== 'active' || backgroundTask === 'running' || isOurDialog) return;
-    await engine.command((current, now) => pause(current, now, 'background'));
+    await engine.closingCommand((current, now) => pause(current, now, 'background'));
   }
 
   async function returnToApp(): Promise<void> {
@@ -45,6 +47,13 @@ export function createLifecycle(context: RideContext, store: RideStore, engine: 
     });
   }
 
+  /** Waits for any fixes that the system kept for us, since they end the silence. */
+  async function checkForInterruption(): Promise<void> {
+    engine.holdBack.begin();
+    await engine.closingCommand(pauseIfSilent).catch(engine.reportFailure);
+    engine.markCaughtUp();
+  }
+
   /** Picks up the ride that a killed app left behind. A failed write must not stop the launch. */
   async function recover(): Promise<void> {
     const ride = await database.read(findCurrentRide);
@@ -52,7 +61,8 @@ export function createLifecycle(context: RideContext, store: RideStore, engine: 
     // Android can open the screens again in a process that never ended.
     if (!hasLaunched) {
       hasLaunched = true;
-      if (ride) await engine.command(pauseIfSilent).catch(engine.reportFailure);
+      if (ride?.state === 'active') void checkForInterruption();
+      else engine.markCaughtUp();
       await access.refresh();
       followChanges();
     }

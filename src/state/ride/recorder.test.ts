@@ -38,6 +38,16 @@ it('sorts a batch by time', async () => {
   expect((await storedRide(phone)).distanceDoneM).toBeCloseTo(500, 0);
 });
 
+it('carries on after a fix that is dated in the future', async () => {
+  const { phone } = await startRide();
+  const now = phone.clock.now();
+  await phone.location.toTask([fixAt(at(-100, 0), now + 3_600_000)]);
+
+  await phone.location.toTask([fixAt(at(0, 0), now)]);
+
+  expect((await storedRide(phone)).reachedSeqs).toEqual([0]);
+});
+
 it('stores the fixes of a failed write with the next batch', async () => {
   const { phone } = await startRide();
   const startAt = phone.clock.now();
@@ -67,6 +77,7 @@ it('gives the same ride however fixes are repeated, batched or cut by restarts',
     let batch = [];
     for (const [index, { northM, accuracyM, speedMs, then }] of jolts.entries()) {
       batch.push(fixAt(at(index * 20, northM), startAt + index * 5000, { accuracyM, speedMs }));
+      phone.clock.skip(5000);
       if (!isDisturbed || then === 'wait') continue;
       await phone.location.toTask(batch);
       if (then !== 'repeat') batch = [];

@@ -1,6 +1,6 @@
 import { chooseWaypoint, finish, pause, reach, resume } from '@core/ride/controls';
 import { isUnderWay, newRide, USUAL_START } from '@core/ride/ride';
-import { findCurrentRide, shelveRide, writeRide } from '@data/rides';
+import { findCurrentRide, insertRide, shelveRide } from '@data/rides';
 import { markRoadbookUsed, readRoadbook } from '@data/roadbooks';
 
 import { createEngine } from './engine';
@@ -27,7 +27,7 @@ export function createRideSession(context: RideContext) {
         const { waypointCount: waypointTotal } = await readRoadbook(sql, roadbookId);
         const plan = { id: services.newId(), roadbookId, startedAt, waypointTotal };
         const started = newRide(plan, options);
-        await writeRide(sql, started);
+        await insertRide(sql, started);
         await markRoadbookUsed(sql, roadbookId, startedAt);
         return started;
       });
@@ -41,8 +41,8 @@ export function createRideSession(context: RideContext) {
       await engine.command(resume);
     },
 
-    pause: () => engine.command((ride, now) => pause(ride, now, 'user')),
-    stop: () => engine.command(finish),
+    pause: () => engine.closingCommand((ride, now) => pause(ride, now, 'user')),
+    stop: () => engine.closingCommand(finish),
     chooseWaypoint: (seq: number) => engine.command((ride) => chooseWaypoint(ride, seq)),
     confirmReached: (seq: number) => engine.command((ride, now) => reach(ride, seq, now)),
     acknowledgePause: () => store.setState({ wasPausedInBackground: false }),
