@@ -15,7 +15,7 @@ import { browserTileFolder } from './browser/tiles';
 import { addSampleOnce } from './simulator/devData';
 import { Panel } from './simulator/Panel';
 import { startTraveller } from './simulator/traveller';
-import { phoneTileFolder } from './standIns/phoneTileFolder';
+import { DEV_ID_PREFIX, phoneTileFolder, phoneTileStore } from './standIns/phoneTiles';
 import { createStandIns } from './standIns/standIns';
 import { createTileServer } from './standIns/tileServer';
 
@@ -24,10 +24,11 @@ const standIns = createStandIns();
 
 const services: Services = {
   ...deviceServices,
-  ...(isBrowser && browserServices),
+  ...(isBrowser ? browserServices : { tileStore: phoneTileStore }),
   ...createTileServer(standIns.conditions, isBrowser ? browserTileFolder : phoneTileFolder),
   ...standIns.services,
-  // Its own file, so that simulated rides never mix with real ones on a phone.
+  // Its own ids and file, so that simulated data never mixes with real data on a phone.
+  newId: () => DEV_ID_PREFIX + deviceServices.newId(),
   openDatabase: () => openSqlite('waybead-dev.db', privateDirectory()),
 };
 

@@ -17,7 +17,8 @@ export function createLocation(conditions: ConditionsStore) {
     },
     askForForeground: async () => conditions.setState(({ answer }) => ({ foreground: answer })),
     askForBackground: async () => conditions.setState(({ answer }) => ({ background: answer })),
-    openSystemSettings: async () => conditions.setState({ foreground: 'granted' }),
+    openSystemSettings: async () =>
+      conditions.setState({ foreground: 'granted', background: 'granted' }),
 
     async watch(sampling, onFix, onError) {
       const watch = { sampling, onFix, onError };

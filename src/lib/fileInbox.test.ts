@@ -1,10 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { clearInitialURL } from 'expo-linking';
 import { getSharedPayloads } from 'expo-sharing';
 
 import { fileInbox } from './fileInbox';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({ clearInitialURL: jest.fn() }));
 jest.mock('expo-sharing', () => ({ getSharedPayloads: jest.fn() }));
 
 function put(...path) {
@@ -40,6 +42,12 @@ it('never deletes any other file that a link names', async () => {
   const original = put(Paths.document, 'tour.gpx');
 
   expect((await fileInbox.open(original.uri)).release).toBeUndefined();
+});
+
+it('forgets the launch link once its file is opened', async () => {
+  await fileInbox.open(put(Paths.cache, 'tour.gpx').uri);
+
+  expect(clearInitialURL).toHaveBeenCalled();
 });
 
 it('fetches the file behind Android’s Share', async () => {

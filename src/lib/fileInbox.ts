@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { getLinkingURL } from 'expo-linking';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { getSharedPayloads } from 'expo-sharing';
 
 import { isShareLink } from '@core/formats/handover';
@@ -44,6 +44,8 @@ export const fileInbox: FileInbox = {
   launchLink: getLinkingURL,
 
   async open(link) {
+    // The process can outlive its screens, and the next ones would open this file again.
+    clearInitialURL();
     const file = new File(isShareLink(link) ? sharedUri() : link);
     return isInInbox(file) ? toIncomingCopy(file, file.name) : toIncoming(file, displayName(file));
   },

@@ -78,7 +78,8 @@ describe('access', () => {
 
   it.each([
     ['granted', true, granted],
-    ['unasked', true, { status: 'undetermined' }],
+    ['unasked', true, { status: 'undetermined', canAskAgain: true }],
+    ['unasked', true, { status: 'denied', canAskAgain: true }],
     ['denied', true, { status: 'denied' }],
     ['approximate', true, { ...granted, android: { accuracy: 'coarse' } }],
     ['approximate', true, { ...granted, ios: { accuracy: 'reduced' } }],

@@ -61,7 +61,9 @@ async function checkForeground(): Promise<LocationAccess['foreground']> {
   const permission = await Location.getForegroundPermissionsAsync();
   const isCoarse =
     permission.android?.accuracy === 'coarse' || permission.ios?.accuracy === 'reduced';
-  return permission.granted && isCoarse ? 'approximate' : toAnswer(permission);
+  if (permission.granted) return isCoarse ? 'approximate' : 'granted';
+  // Android reports an "only this time" that has run out as denied.
+  return permission.canAskAgain ? 'unasked' : 'denied';
 }
 
 export const locationSource: LocationSource = {

@@ -5,6 +5,7 @@ import { Row } from './layout';
 import { pagePadding } from './Screen';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { useAfterClosing } from './useAfterClosing';
 
 interface Props {
   visible: boolean;
@@ -23,13 +24,10 @@ export function Confirm(props: Props) {
   const { visible, title, text, confirmLabel, cancelLabel = 'Cancel', destructive } = props;
   const { onConfirm, onClose } = props;
 
-  function confirm(): void {
-    onClose();
-    onConfirm();
-  }
+  const { closeThen, onDismiss } = useAfterClosing(onClose);
 
   return (
-    <Sheet visible={visible} title={title} onClose={onClose}>
+    <Sheet visible={visible} title={title} onClose={onClose} onDismiss={onDismiss}>
       <ScrollView contentContainerStyle={pagePadding}>
         <Text tone="textSoft">{text}</Text>
         <Row gap="m">
@@ -38,7 +36,7 @@ export function Confirm(props: Props) {
             fill
             kind={destructive ? 'danger' : 'filled'}
             label={confirmLabel}
-            onPress={confirm}
+            onPress={() => closeThen(onConfirm)}
           />
         </Row>
       </ScrollView>

@@ -1,8 +1,9 @@
-import { useRef, type ReactNode } from 'react';
-import { Platform, ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { ActionRow, type RowAction } from './ActionRow';
 import { Sheet } from './Sheet';
+import { useAfterClosing } from './useAfterClosing';
 
 interface Props {
   visible: boolean;
@@ -14,26 +15,14 @@ interface Props {
 }
 
 export function Menu({ visible, title, actions, onClose, children }: Props) {
-  const chosen = useRef<RowAction | null>(null);
-
-  function runChosen(): void {
-    chosen.current?.onPress();
-    chosen.current = null;
-  }
-
-  function choose(action: RowAction): void {
-    chosen.current = action;
-    onClose();
-    // iOS will not present a share sheet or another modal until this one has gone.
-    if (Platform.OS !== 'ios') runChosen();
-  }
+  const { closeThen, onDismiss } = useAfterClosing(onClose);
 
   return (
-    <Sheet visible={visible} title={title} onClose={onClose} onDismiss={runChosen}>
+    <Sheet visible={visible} title={title} onClose={onClose} onDismiss={onDismiss}>
       <ScrollView>
         {children}
         {actions.map((action) => (
-          <ActionRow key={action.label} {...action} onPress={() => choose(action)} />
+          <ActionRow key={action.label} {...action} onPress={() => closeThen(action.onPress)} />
         ))}
       </ScrollView>
     </Sheet>

@@ -44,6 +44,15 @@ it('keeps the battery warning in view with background navigation off', async () 
   expect(screen.getByText(/can drain the battery/)).toBeVisible();
 });
 
+it('leads to the system settings when "always" has been refused', async () => {
+  const phone = await openApp({ conditions: { background: 'denied' } });
+  await press('Settings');
+
+  await press(/^Allow location/);
+
+  expect(phone.conditions.getState().background).toBe('granted');
+});
+
 it('keeps the old value, and says so, when the write fails', async () => {
   const phone = await openSettings();
   phone.sqlite.failOn(/INTO settings/);

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
 
 import { ACCURACY_CHOICES_M, AUTO_SWITCH_STEPS_M, type Settings, type Units } from '@core/settings';
 import { speedMeasure } from '@core/units/measures';
@@ -31,6 +32,7 @@ function unitsSample(units: Units): string {
 export function SettingsScreen() {
   const app = useApp();
   const settings = useSettings();
+  const isAlwaysRefused = useStore(app.access.store, ({ background }) => background === 'denied');
   const action = useAction();
   const lengthText = (metres: number) => shortText(metres, settings.units);
 
@@ -115,6 +117,14 @@ export function SettingsScreen() {
             onChange={(backgroundNav) => change({ backgroundNav })}
           />
           <Notice tone="caution" text="GPS in the background can drain the battery heavily." />
+          {settings.backgroundNav && isAlwaysRefused && (
+            <LinkCard
+              icon="map-marker-off-outline"
+              label="Allow location “always”"
+              detail="Until then, a ride pauses when you leave the app"
+              onPress={app.services.location.openSystemSettings}
+            />
+          )}
         </Group>
         <LinkCard
           icon="map-outline"

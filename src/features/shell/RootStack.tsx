@@ -9,5 +9,8 @@ export function RootStack() {
   const contentStyle = { backgroundColor: useColors().canvas };
   useOpeningScreen();
   useSummaryOnFinish();
-  return <Stack screenOptions={{ headerShown: false, contentStyle }} />;
+  // Otherwise, from iOS 26, a drag to the right anywhere goes back, even on the map.
+  return (
+    <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, contentStyle }} />
+  );
 }

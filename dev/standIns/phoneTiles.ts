@@ -1,7 +1,8 @@
 import { File } from 'expo-file-system';
 
+import type { TileStore } from '@core/ports/tiles';
 import { tilePath } from '@core/tiles/tile';
-import { tilesFolder } from '@lib/tileStore';
+import { tilesFolder, tileStore } from '@lib/tileStore';
 
 import { drawTile } from './drawTile';
 import type { TileFolder } from './tileServer';
@@ -17,4 +18,13 @@ export const phoneTileFolder: TileFolder = {
     return file.uri;
   },
   read: (url) => new File(url).bytes(),
+};
+
+export const DEV_ID_PREFIX = 'dev-';
+
+/** The real store, blind to real packs. The app removes any that its database does not list. */
+export const phoneTileStore: TileStore = {
+  ...tileStore,
+  listPackIds: async () =>
+    (await tileStore.listPackIds()).filter((id) => id.startsWith(DEV_ID_PREFIX)),
 };
