@@ -1,18 +1,12 @@
-import type { Line, Position } from '@core/geo/position';
+import { between, type Line } from '@core/geo/position';
 import { simplifyLine } from '@core/geo/simplify';
-import { closestPass, distanceM, runningTotalsM } from '@core/geo/sphere';
-import {
-  barePlace,
-  FINISH_NAME,
-  MAX_WAYPOINTS,
-  START_NAME,
-  type Place,
-} from '@core/roadbook/roadbook';
+import { distanceM } from '@core/geo/sphere';
+import { barePlace, FINISH_NAME, MAX_WAYPOINTS, START_NAME } from '@core/roadbook/roadbook';
+import type { Place } from '@core/roadbook/roadbook';
+
+import { locatePlaces, type Located } from './alongTrack';
 
 export const BEND_TOLERANCE_M = 50;
-
-/** A place further than this from a track belongs to some other part of the file. */
-export const MAX_DETOUR_M = 1000;
 
 /** Spent on a first pass, which leaves few points for the passes that look for bends. */
 const FIRST_PASS_M = 5;
@@ -23,68 +17,52 @@ const SAME_SPOT_M = 5;
 /** The longest track can always be brought down to this many bends. */
 const MIN_ROOM_FOR_BENDS = 50;
 
-/**
- * Waypoints at a track's start, bends and end, with `places` set in along it.
- * Null when those places leave no room for the bends.
- */
-export function followTrack(segments: Line[], places: Place[]) {
-  const outline = simplifyLine(segments.flat(), FIRST_PASS_M);
-  let toleranceM = BEND_TOLERANCE_M;
-  const findBends = () => simplifyLine(outline, toleranceM - FIRST_PASS_M - SAME_SPOT_M);
+interface Followed {
+  waypoints: Place[];
+  toleranceM: number;
+  keptPlaceCount: number;
+  detourCount: number;
+}
 
-  let bends = findBends();
-  const nearby = locateAll(places, bends).filter(({ gapM }) => gapM <= MAX_DETOUR_M);
-  const kept = nearby.map(({ place }) => place);
-  const room = MAX_WAYPOINTS - kept.length;
-  if (room < Math.min(bends.length, MIN_ROOM_FOR_BENDS)) return null;
+/** Waypoints at a track's start, bends and end, with `places` set in along it if they fit. */
+export function followTrack(segments: Line[], places: Place[]): Followed {
+  return follow(simplifyLine(segments.flat(), FIRST_PASS_M), places, BEND_TOLERANCE_M);
+}
 
-  while (bends.length > room) {
-    toleranceM *= 1.5;
-    bends = findBends();
+function follow(outline: Line, places: Place[], toleranceM: number): Followed {
+  const bends = simplifyLine(outline, toleranceM - FIRST_PASS_M - SAME_SPOT_M);
+  const located = locatePlaces(places, bends);
+  const isDetour = ({ gapM }: Located) => gapM > toleranceM;
+  const stops = located.flatMap((each) => (isDetour(each) ? outAndBack(each, bends) : each));
+  const waypoints = interleave(bends, stops);
+
+  if (waypoints.length <= MAX_WAYPOINTS) {
+    const detourCount = located.filter(isDetour).length;
+    return { waypoints, toleranceM, keptPlaceCount: located.length, detourCount };
   }
-  const located = toleranceM === BEND_TOLERANCE_M ? nearby : locateAll(kept, bends);
-  return { waypoints: interleave(bends, located), toleranceM, keptPlaceCount: kept.length };
+  const canEverFit = stops.length + MIN_ROOM_FOR_BENDS <= MAX_WAYPOINTS;
+  return canEverFit ? follow(outline, places, toleranceM * 1.5) : follow(outline, [], toleranceM);
 }
 
-interface Located {
-  place: Place;
-  /** How far along the line: the index of a leg, plus the share of it. */
-  order: number;
-  gapM: number;
+/** Leaves the track beside the place and returns there, so that the other legs stay on it. */
+function outAndBack(located: Located, bends: Line): Located[] {
+  const [from = located.place, to = from] = bends.slice(Math.floor(located.order));
+  const junction = { ...located, place: barePlace(between(from, to, located.order % 1)) };
+  return [junction, located, junction];
 }
 
-function locateAll(places: Place[], line: Line): Located[] {
-  const totalsM = runningTotalsM(line);
-  return places.map((place) => ({ place, ...locate(place, line, totalsM) }));
-}
-
-function locate(place: Position, line: Line, totalsM: number[]) {
-  let best = { order: 0, gapM: Infinity };
-  let hopelessUntilM = 0;
-  line.forEach((from, index) => {
-    const legEndM = totalsM[index + 1] ?? Infinity;
-    if (legEndM < hopelessUntilM) return;
-    const { gapM, share } = closestPass(place, from, line[index + 1] ?? from);
-    if (gapM < best.gapM) best = { order: index + share, gapM };
-    // The line has to run at least this much further before it can matter.
-    hopelessUntilM = legEndM + (gapM - Math.min(best.gapM, MAX_DETOUR_M)) / 2;
-  });
-  return best;
-}
-
-function interleave(bends: Line, located: Located[]): Place[] {
+function interleave(bends: Line, stops: Located[]): Place[] {
   const repeated = new Set<number>();
-  for (const { place, order } of located) {
+  for (const { place, order } of stops) {
     const nearest = bends[Math.round(order)];
     if (nearest && distanceM(place, nearest) <= SAME_SPOT_M) repeated.add(Math.round(order));
   }
   const added = bends
-    .map((bend, order) => ({ place: barePlace(bend, bendName(order, bends.length)), order }))
-    .filter(({ order }) => !repeated.has(order));
-  return [...added, ...located].sort((a, b) => a.order - b.order).map(({ place }) => place);
-}
-
-function bendName(index: number, count: number): string {
-  if (index === 0) return START_NAME;
-  return index === count - 1 ? FINISH_NAME : '';
+    .map((bend, index) => {
+      if (index === 0) return { place: barePlace(bend, START_NAME), order: 0 };
+      if (index < bends.length - 1) return { place: barePlace(bend), order: index };
+      return { place: barePlace(bend, FINISH_NAME), order: Infinity };
+    })
+    .filter((_, index) => !repeated.has(index));
+  return [...added, ...stops].sort((a, b) => a.order - b.order).map(({ place }) => place);
 }

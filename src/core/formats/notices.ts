@@ -3,15 +3,15 @@ import { MAX_WAYPOINTS } from '@core/roadbook/roadbook';
 import type { Units } from '@core/settings';
 import { countText, distanceText, shortText } from '@core/units/words';
 
-import { BEND_TOLERANCE_M, MAX_DETOUR_M } from './followTrack';
-import type { Reading } from './readings';
+import { BEND_TOLERANCE_M } from './followTrack';
+import { segmentsOf, type Reading } from './readings';
 import type { RouteFile } from './routeFile';
 
 /** What the preview must say about a reading, so that nothing is lost or made up in silence. */
 export function noticesFor(file: RouteFile, reading: Reading, units: Units): string[] {
   return [
     ...bendNotices(reading, units),
-    ...omissions(file, reading, units).map((omission) => `Left out: ${omission}.`),
+    ...omissions(file, reading).map((omission) => `Left out: ${omission}.`),
     ...(hasLostLetters(file, reading)
       ? ['Some letters could not be decoded. To keep them, save the file as UTF-8.']
       : []),
@@ -26,6 +26,10 @@ function bendNotices({ bends }: Reading, units: Units): string[] {
     const tolerance = shortText(bends.toleranceM, units);
     notices.push(`To fit ${limit}, the legs stray up to ${tolerance} from the track.`);
   }
+  if (bends.detourCount > 0) {
+    const places = countText(bends.detourCount, 'waypoint');
+    notices.push(`The route leaves the track for ${places} beside it, and comes back.`);
+  }
   if (bends.gapsM > 0) {
     const gaps = distanceText(bends.gapsM, units);
     notices.push(`The track has ${gaps} of gaps, which straight legs bridge.`);
@@ -33,27 +37,29 @@ function bendNotices({ bends }: Reading, units: Units): string[] {
   return notices;
 }
 
-function omissions(file: RouteFile, reading: Reading, units: Units): string[] {
+function omissions(file: RouteFile, reading: Reading): string[] {
   const whyUnused = reading.bends
-    ? `over ${distanceText(MAX_DETOUR_M, units)} from this track`
+    ? 'that did not fit along this track'
     : 'from elsewhere in the file';
-  const trackPointCount = countPoints(file.tracks.flatMap((track) => track.segments));
+  const trackPointCount = countPoints(segmentsOf(file.tracks));
   const counted: [count: number, noun: string, why: string][] = [
     [file.unplacedCount, 'point', 'with no valid position'],
     [reading.unusedPlaceCount, 'waypoint', whyUnused],
     [trackPointCount - countPoints(reading.track), 'point', 'of other tracks'],
-    [file.shapeCount, 'shape', 'that a roadbook cannot follow'],
-    [file.networkLinkCount, 'link', 'to a map on the web'],
+    [file.shapeCount ?? 0, 'shape', 'that a roadbook cannot follow'],
+    [file.networkLinkCount ?? 0, 'link', 'to a map on the web'],
+    [file.otherFileCount ?? 0, 'other route file', 'in this zip'],
   ];
   return counted
     .filter(([count]) => count > 0)
     .map(([count, noun, why]) => `${countText(count, noun)} ${why}`);
 }
 
-function hasLostLetters(file: RouteFile, { partName, waypoints }: Reading): boolean {
+function hasLostLetters(file: RouteFile, { waypoints }: Reading): boolean {
   const isDamaged = (text: string) => text.includes('\uFFFD');
   return (
-    isDamaged(file.name + file.description + partName) ||
-    waypoints.some((place) => isDamaged(place.name + place.description + place.comments))
+    [file, ...file.routes, ...file.tracks].some((part) =>
+      isDamaged(part.name + part.description),
+    ) || waypoints.some((place) => isDamaged(place.name + place.description + place.comments))
   );
 }

@@ -17,9 +17,12 @@ const convert = compile({
   ],
 });
 
+const HAS_MARKUP = /<(\/[a-z]|!|(br|hr|img|p|li)\b)/i;
+
 export function plainText(html: string): string {
   if (html === '') return '';
-  const lines = convert(html).split('\n');
+  // With no markup around it, the "<" in "depth <knee" is only a sign.
+  const lines = convert(HAS_MARKUP.test(html) ? html : html.replace(/</g, '&lt;')).split('\n');
   return lines
     .map((line) => line.trim())
     .join('\n')

@@ -32,6 +32,12 @@ describe('the same file', () => {
 });
 
 describe('a zip', () => {
+  it('says so when it holds more than one route file', async () => {
+    const { notices } = await imported(zipSync({ 'a.kml': kmlNamed('A'), 'b.kml': kmlNamed('B') }));
+
+    expect(notices).toEqual(['Left out: 1 other route file in this zip.']);
+  });
+
   it.each([
     ['doc.kml before any other', { 'a.kml': kmlNamed('Other'), 'doc.kml': kmlNamed('Peña') }],
     ['its first route file', { 'read.me': strToU8('Hello'), 'trip/A.GPX': strToU8(clean) }],

@@ -35,8 +35,19 @@ it('draws the routes as the track when the wpt are followed', async () => {
   expect((await imported(gpx(quay + rte('Loop', line)))).track).toEqual([line]);
 });
 
-it('reads a file whose every tag has a prefix', async () => {
-  const file = '<g:gpx><g:wpt lat="46" lon="7"><g:name>Quay</g:name></g:wpt></g:gpx>';
+it('keeps a track’s description and comment', async () => {
+  const file = gpx(
+    trk('Day', line).replace('</name>', '</name><cmt>No water</cmt><desc>Steep</desc>'),
+  );
+
+  expect((await imported(file)).description).toBe('Steep\n\nNo water');
+});
+
+it.each([
+  ['g:gpx', ''],
+  ['gpx', 'xmlns:g="http://www.topografix.com/GPX/1/1"'],
+])('reads prefixed tags under <%s %s>', async (root, declaration) => {
+  const file = `<${root} ${declaration}><g:wpt lat="46" lon="7"><g:name>Quay</g:name></g:wpt></${root}>`;
 
   expect((await imported(file)).names).toEqual(['Quay']);
 });

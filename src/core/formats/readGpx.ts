@@ -1,8 +1,8 @@
 import { isOnEarth, type Position } from '@core/geo/position';
 import type { Place } from '@core/roadbook/roadbook';
 
-import { createSieve, readElevationM, readNumber, trackIfAny } from './routeFile';
-import type { Route, RouteFile, Sieve, Track } from './routeFile';
+import { createSieve, paragraphs, readElevationM, readNumber, trackIfAny } from './routeFile';
+import type { Part, Route, RouteFile, Sieve, Track } from './routeFile';
 import {
   childNamed,
   childrenNamed,
@@ -20,16 +20,18 @@ export function readGpx(gpx: XmlElement): RouteFile {
   const header = childNamed(gpx, 'metadata') ?? gpx;
   return {
     format: 'gpx',
-    name: childText(header, 'name'),
-    description: childText(header, 'desc'),
+    ...readPart(header),
     places,
     folders: [],
     routes: routes.filter((route) => route.places.length > 0),
     tracks,
     unplacedCount: sieve.droppedCount(),
-    shapeCount: 0,
-    networkLinkCount: 0,
   };
+}
+
+function readPart(element: XmlElement): Part {
+  const description = paragraphs(childText(element, 'desc'), childText(element, 'cmt'));
+  return { name: childText(element, 'name'), description };
 }
 
 function readPosition({ attributes }: XmlElement): Position {
@@ -55,7 +57,7 @@ function readRoute(rte: XmlElement, sieve: Sieve): Route {
     ...sieve.keepPlaced(descendantsNamed(point, 'rpt').map(readPosition)),
   ]);
   return {
-    name: childText(rte, 'name'),
+    ...readPart(rte),
     places: sieve.keepPlaced(points.map(readPlace)),
     shape: shape.filter(isOnEarth),
   };
@@ -66,5 +68,5 @@ function readTrack(trk: XmlElement, sieve: Sieve): Track[] {
   const segments = [trk, ...childrenNamed(trk, 'trkseg')].map((parent) =>
     sieve.keepPlaced(childrenNamed(parent, 'trkpt').map(readPosition)),
   );
-  return trackIfAny(childText(trk, 'name'), segments);
+  return trackIfAny(readPart(trk), segments);
 }

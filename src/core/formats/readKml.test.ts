@@ -52,11 +52,20 @@ it.each([
   ['&lt;p&gt;Open&lt;/p&gt;', 'Open'],
   ['Open<br/>daily', 'Open\ndaily'],
   ['Open\ndaily', 'Open\ndaily'],
+  ['Ford if depth &lt;knee', 'Ford if depth <knee'],
   ['<![CDATA[<table><tr><td>Beds</td><td>12</td></tr></table>]]>', 'Beds 12'],
 ])('turns the description %j into plain text', async (html, text) => {
   const file = kml(placemark('Hut', '7,46', `<description>${html}</description>`));
 
   expect((await imported(file)).waypoints[0].description).toBe(text);
+});
+
+it('takes extended data for the description when there is none', async () => {
+  const data = '<ExtendedData><Data name="Notes"><value>Water here</value></Data></ExtendedData>';
+
+  expect((await imported(kml(placemark('Hut', '7,46', data)))).waypoints[0].description).toBe(
+    'Notes: Water here',
+  );
 });
 
 it('says that it left a polygon out', async () => {

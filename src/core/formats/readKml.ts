@@ -3,10 +3,11 @@ import type { Place } from '@core/roadbook/roadbook';
 
 import { plainText } from './plainText';
 import { createSieve, readElevationM, readNumber, trackIfAny } from './routeFile';
-import type { PlaceGroup, RouteFile, Sieve } from './routeFile';
+import type { Part, PlaceGroup, RouteFile, Sieve } from './routeFile';
 import { childNamed, childText, descendantsNamed, textOf, type XmlElement } from './xmlElement';
 
-const GEOMETRIES = ['Point', 'LineString', 'Track', 'LinearRing', 'Model'];
+const LINES = ['LineString', 'Track'];
+const SHAPES = ['LinearRing', 'Model'];
 
 export function readKml(root: XmlElement): RouteFile {
   const sieve = createSieve();
@@ -14,12 +15,12 @@ export function readKml(root: XmlElement): RouteFile {
   const placesIn = new Map(placemarks.map((mark) => [mark, sieve.keepPlaced(readPlaces(mark))]));
   const placesOf = (elements: XmlElement[]) => elements.flatMap((each) => placesIn.get(each) ?? []);
   const folders = allFolders(root).map((folder): PlaceGroup => ({
-    name: childText(folder, 'name'),
+    ...readPart(folder),
     places: placesOf(folder.children),
   }));
-  const tracks = placemarks.flatMap((mark) =>
-    trackIfAny(childText(mark, 'name'), readLines(mark, sieve)),
-  );
+  const tracks = placemarks
+    .filter(holdsAny(LINES))
+    .flatMap((mark) => trackIfAny(readPart(mark), readLines(mark, sieve)));
   const header = childNamed(root, 'Document') ?? onlyFolder(root) ?? root;
   return {
     format: 'kml',
@@ -32,7 +33,7 @@ export function readKml(root: XmlElement): RouteFile {
     tracks,
     unplacedCount: sieve.droppedCount() + placemarks.filter(hasNoGeometry).length,
     shapeCount:
-      descendantsNamed(root, 'Polygon').length + descendantsNamed(root, 'GroundOverlay').length,
+      placemarks.filter(holdsAny(SHAPES)).length + descendantsNamed(root, 'GroundOverlay').length,
     networkLinkCount: descendantsNamed(root, 'NetworkLink').length,
   };
 }
@@ -50,7 +51,30 @@ function allFolders(parent: XmlElement): XmlElement[] {
 
 /** Such as a place given by its address alone. */
 function hasNoGeometry(placemark: XmlElement): boolean {
-  return GEOMETRIES.every((name) => descendantsNamed(placemark, name).length === 0);
+  return !holdsAny(['Point', ...LINES, ...SHAPES])(placemark);
+}
+
+function holdsAny(geometries: string[]) {
+  return (placemark: XmlElement) =>
+    geometries.some((name) => descendantsNamed(placemark, name).length > 0);
+}
+
+function readPart(element: XmlElement): Part {
+  const description = plainText(childText(element, 'description')) || readData(element);
+  return { name: childText(element, 'name'), description };
+}
+
+/** A spreadsheet's columns, which some writers give in place of a description. */
+function readData(element: XmlElement): string {
+  const data = childNamed(element, 'ExtendedData');
+  const cells = data
+    ? [...descendantsNamed(data, 'Data'), ...descendantsNamed(data, 'SimpleData')]
+    : [];
+  return cells
+    .map((cell) => [cell.attributes.name, textOf(childNamed(cell, 'value') ?? cell)])
+    .filter(([name, value]) => name && value)
+    .map((pair) => pair.join(': '))
+    .join('\n');
 }
 
 function readPlaces(placemark: XmlElement): Place[] {
@@ -58,8 +82,7 @@ function readPlaces(placemark: XmlElement): Place[] {
     const [tuple = []] = readTuples(point);
     return {
       ...toPosition(tuple),
-      name: childText(placemark, 'name'),
-      description: plainText(childText(placemark, 'description')),
+      ...readPart(placemark),
       comments: '',
       // Writers put 0 for "on the ground", which is not sea level.
       elevationM: readElevationM(tuple[2]) || null,

@@ -79,7 +79,7 @@ describe('following a track', () => {
   it('says so when it leaves out a waypoint that is far from it', async () => {
     const [, { notices }] = await choicesIn(gpx(wptAt('Airport', 9000, 0) + trk('Day', corner)));
 
-    expect(notices).toContain('Left out: 1 waypoint over 1.0 km from this track.');
+    expect(notices).toContain('Left out: 1 waypoint that did not fit along this track.');
   });
 
   it('gives the length of the gaps between segments', async () => {
@@ -99,12 +99,52 @@ describe('following a track', () => {
     expect(notices[1]).toMatch(/^To fit 2,000 waypoints/);
   });
 
-  it('is not offered when the file’s own waypoints leave no room for bends', async () => {
+  it('keeps the file’s order of waypoints where the track passes twice', async () => {
+    const cues =
+      wptAt('Out', 400, 0) + wptAt('Turn', 1000, 0) + wptAt('Back', 400, 0) + wptAt('End', 0, 0);
+
+    const [, { content }] = await choicesIn(
+      gpx(cues + trk('Day', [at(0, 0), at(1000, 0), at(0, 0)])),
+    );
+
+    expect(content.waypoints.map(({ name }) => name)).toEqual([
+      'Start',
+      'Out',
+      'Turn',
+      'Back',
+      'End',
+    ]);
+  });
+
+  it('goes out to a waypoint beside the track, and back to the same spot', async () => {
+    const [, { content }] = await choicesIn(
+      gpx(wptAt('Summit', 900, 500) + trk('Day', straight(101))),
+    );
+
+    const junction = { lat: expect.closeTo(at(0, 500).lat, 5), lon: 8 };
+    expect(content.waypoints).toMatchObject([
+      { name: 'Start' },
+      junction,
+      { name: 'Summit' },
+      junction,
+      { name: 'Finish' },
+    ]);
+  });
+
+  it('leaves out the file’s own waypoints when they leave no room for bends', async () => {
     const zigzag = Array.from({ length: 4100 }, (_, index) => at((index % 2) * 20, 100 * index));
 
-    const labels = await labelsIn(gpx(wptAt('Inn', 0, 0).repeat(2000) + trk('Day', zigzag)));
+    const [, { notices }] = await choicesIn(
+      gpx(wptAt('Inn', 0, 0).repeat(2000) + trk('Day', zigzag)),
+    );
 
-    expect(labels).toEqual(['All waypoints']);
+    expect(notices).toContain('Left out: 2,000 waypoints that did not fit along this track.');
+  });
+
+  it('takes in a long route that shares its file with a short one', async () => {
+    const { track } = await imported(gpx(rte('Main', straight(3000)) + rte('Spur', corner)));
+
+    expect(track.flat()).toHaveLength(3005);
   });
 
   it('is how a route of over 2,000 points is read', async () => {

@@ -1,9 +1,13 @@
 import { isOnEarth, type Line, type Position } from '@core/geo/position';
 import type { Place } from '@core/roadbook/roadbook';
 
-/** A GPX route, or a KML folder. */
-export interface PlaceGroup {
+/** A route, a folder or a track. */
+export interface Part {
   name: string;
+  description: string;
+}
+
+export interface PlaceGroup extends Part {
   places: Place[];
 }
 
@@ -12,16 +16,13 @@ export interface Route extends PlaceGroup {
   shape: Line;
 }
 
-export interface Track {
-  name: string;
+export interface Track extends Part {
   segments: Line[];
 }
 
 /** What a GPX or KML file holds, before we choose how to read it as a roadbook. */
-export interface RouteFile {
+export interface RouteFile extends Part {
   format: 'gpx' | 'kml';
-  name: string;
-  description: string;
   places: Place[];
   folders: PlaceGroup[];
   routes: Route[];
@@ -29,8 +30,15 @@ export interface RouteFile {
   /** Points left out for having no valid position. */
   unplacedCount: number;
   /** KML areas and pictures, which a roadbook has no use for. */
-  shapeCount: number;
-  networkLinkCount: number;
+  shapeCount?: number;
+  networkLinkCount?: number;
+  /** More route files in the same zip. */
+  otherFileCount?: number;
+}
+
+/** Joins the texts that say something, each once. */
+export function paragraphs(...texts: string[]): string {
+  return [...new Set(texts)].filter((text) => text !== '').join('\n\n');
 }
 
 /** NaN for a blank, which `Number` would read as 0 and so place off the coast of Africa. */
@@ -62,7 +70,7 @@ export function createSieve() {
 export type Sieve = ReturnType<typeof createSieve>;
 
 /** A list of one track, or of none when no segment has a point. */
-export function trackIfAny(name: string, segments: Line[]): Track[] {
+export function trackIfAny(part: Part, segments: Line[]): Track[] {
   const drawn = segments.filter((segment) => segment.length > 0);
-  return drawn.length > 0 ? [{ name, segments: drawn }] : [];
+  return drawn.length > 0 ? [{ ...part, segments: drawn }] : [];
 }

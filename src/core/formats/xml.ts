@@ -23,8 +23,9 @@ const parser = new XMLParser({
 const builder = new XMLBuilder({
   ignoreAttributes: false,
   attributeNamePrefix: '@',
-  format: true,
   suppressEmptyNode: true,
+  // A segment holds only numbers and times, so it can skip the slow escaping.
+  stopNodes: ['gpx.trk.trkseg'],
   // The builder would pass on characters that make the file invalid.
   tagValueProcessor: (_tag, text) => legalText(String(text)),
 });

@@ -3,12 +3,13 @@ import { decodeHTMLStrict } from 'entities/decode';
 const TEXT = '#text';
 export const CDATA = '#cdata';
 const ATTRIBUTES = ':@';
+const OWN_NAMESPACE = /topografix\.com\/GPX\/1\/[01]$|\/kml\/2\.\d$/;
 
 /** The parser's ordered form: the first key is the tag, and holds the children. */
 export type ParsedNode = Record<string, unknown>;
 
 export interface XmlElement {
-  /** Without the root's namespace prefix. Any other prefix stays, so `atom:name` is not `name`. */
+  /** Without GPX's or KML's own prefix. Any other stays, so `atom:name` is not `name`. */
   tag: string;
   attributes: Record<string, string | undefined>;
   children: XmlElement[];
@@ -21,7 +22,14 @@ export function rootOf(nodes: ParsedNode[]): XmlElement | null {
   const root = nodes.find(isElement);
   if (!root) return null;
   const tag = tagOf(root);
-  return toElement(root, tag.slice(0, tag.indexOf(':') + 1));
+  const declared = Object.entries((root[ATTRIBUTES] ?? {}) as Record<string, string>)
+    .filter(([name, uri]) => name.startsWith('xmlns:') && OWN_NAMESPACE.test(uri))
+    .map(([name]) => `${name.slice('xmlns:'.length)}:`);
+  return toElement(root, [prefixOf(tag), 'gpx:', 'kml:', ...declared]);
+}
+
+function prefixOf(tag: string): string {
+  return tag.slice(0, tag.indexOf(':') + 1);
 }
 
 function tagOf(node: ParsedNode): string {
@@ -32,20 +40,21 @@ function isElement(node: ParsedNode): boolean {
   return node[TEXT] === undefined && node[CDATA] === undefined;
 }
 
-function toElement(node: ParsedNode, rootPrefix: string): XmlElement {
+function toElement(node: ParsedNode, ownPrefixes: string[]): XmlElement {
   const tag = tagOf(node);
+  const prefix = prefixOf(tag);
   const content = node[tag] as ParsedNode[];
   return {
-    tag: tag.startsWith(rootPrefix) ? tag.slice(rootPrefix.length) : tag,
+    tag: ownPrefixes.includes(prefix) ? tag.slice(prefix.length) : tag,
     attributes: (node[ATTRIBUTES] ?? {}) as XmlElement['attributes'],
-    children: content.filter(isElement).map((child) => toElement(child, rootPrefix)),
+    children: content.filter(isElement).map((child) => toElement(child, ownPrefixes)),
     content,
   };
 }
 
 /** The tag with no prefix at all, for extensions, whose prefix each writer chooses. */
 function localName({ tag }: XmlElement): string {
-  return tag.slice(tag.indexOf(':') + 1);
+  return tag.slice(prefixOf(tag).length);
 }
 
 export function childrenNamed(parent: XmlElement, tag: string): XmlElement[] {

@@ -11,14 +11,20 @@ export function isZip(bytes: Uint8Array): boolean {
 }
 
 /** The route file inside a KMZ or a zipped GPX. */
-export function unpackRouteFile(zip: Uint8Array): Result<Uint8Array> {
+export function unpackRouteFile(
+  zip: Uint8Array,
+): Result<{ content: Uint8Array; otherFileCount: number }> {
   try {
-    const entry = mainEntry(listEntries(zip));
+    const files = listEntries(zip).filter(isRouteFile);
+    const entry = files.find(({ name }) => name.toLowerCase() === 'doc.kml') ?? files[0];
     if (!entry) return unreadable('This zip holds no GPX or KML file.');
     // The library allocates the declared size and no more, so checking that size is enough.
     if (entry.originalSize > MAX_FILE_BYTES) return tooLarge('unpacks to', entry.originalSize);
     const unpacked = unzipSync(zip, { filter: ({ name }) => name === entry.name });
-    return accept(unpacked[entry.name] ?? new Uint8Array());
+    return accept({
+      content: unpacked[entry.name] ?? new Uint8Array(),
+      otherFileCount: files.length - 1,
+    });
   } catch (error) {
     return unreadable(`The zip is damaged (${messageOf(error)}).`);
   }
@@ -35,11 +41,7 @@ function listEntries(zip: Uint8Array): UnzipFileInfo[] {
   return entries;
 }
 
-function mainEntry(entries: UnzipFileInfo[]): UnzipFileInfo | undefined {
+function isRouteFile({ name }: UnzipFileInfo): boolean {
   // macOS adds a same-named twin of each file, which holds only Finder's notes.
-  const files = entries.filter(({ name }) => !name.startsWith('__MACOSX/'));
-  return (
-    files.find(({ name }) => name.toLowerCase() === 'doc.kml') ??
-    files.find(({ name }) => /\.(kml|gpx)$/i.test(name))
-  );
+  return /\.(kml|gpx)$/i.test(name) && !name.startsWith('__MACOSX/');
 }

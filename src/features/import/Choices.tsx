@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ImportChoice } from '@core/formats/previewImport';
+import type { ImportChoice, ImportPreview } from '@core/formats/previewImport';
 import { numberText, routeSizeText } from '@core/units/words';
 import { useUnits } from '@state/context';
 import { Button } from '@ui/Button';
@@ -14,25 +14,22 @@ import { Touchable } from '@ui/Touchable';
 
 import { ContentSketch } from './ContentSketch';
 
-/** A trail network's file can hold thousands of tracks. */
-const PAGE_SIZE = 12;
-
 interface Props {
-  choices: ImportChoice[];
+  preview: ImportPreview;
   chosen: ImportChoice;
   onChoose: (choice: ImportChoice) => void;
 }
 
-export function Choices({ choices, chosen, onChoose }: Props) {
+export function Choices({ preview, chosen, onChoose }: Props) {
   const colors = useColors();
   const units = useUnits();
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const [shown, setShown] = useState<ImportChoice[]>(preview.choices);
   return (
     <Column gap="s" role="radiogroup">
       <Text variant="label" tone="textSoft">
-        {`${numberText(choices.length)} ways to read this file`}
+        {`${numberText(preview.choiceCount)} ways to read this file`}
       </Text>
-      {choices.slice(0, shownCount).map((choice, index) => {
+      {shown.map((choice, index) => {
         const isChosen = choice === chosen;
         const borderColor = isChosen ? colors.action : colors.rule;
         return (
@@ -57,11 +54,11 @@ export function Choices({ choices, chosen, onChoose }: Props) {
           </Touchable>
         );
       })}
-      {shownCount < choices.length && (
+      {shown.length < preview.choiceCount && (
         <Button
           size="target"
           label="Show more"
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+          onPress={() => setShown([...shown, ...preview.choicesFrom(shown.length)])}
         />
       )}
     </Column>

@@ -62,8 +62,8 @@ export function Preview({ preview }: { preview: ImportPreview }) {
         distanceM={totalDistanceM}
         units={units}
       />
-      {preview.choices.length > 1 && (
-        <Choices choices={preview.choices} chosen={choice} onChoose={setChoice} />
+      {preview.choiceCount > 1 && (
+        <Choices preview={preview} chosen={choice} onChoose={setChoice} />
       )}
       {notices.map((notice) => (
         <Notice key={notice} tone="textSoft" text={notice} />

@@ -114,6 +114,14 @@ describe('the preview', () => {
     expect(reading('Distance')).toBe('3.0 km');
   });
 
+  it('shows a long list of choices a page at a time', async () => {
+    await handOver(await openApp(), fileOf('network.gpx', gpx(trk('', line).repeat(30))));
+
+    await press('Show more');
+
+    expect(screen.getAllByRole('radio')).toHaveLength(24);
+  });
+
   it('has no choices for a simple file', async () => {
     await handOver(await openApp(), threePoints);
 
