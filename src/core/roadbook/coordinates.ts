@@ -18,7 +18,7 @@ interface Angle {
   parts: number[];
 }
 
-const NUMBER = String.raw`(\d+(?:\.\d*)?|\.\d+)`;
+const NUMBER = String.raw`(\d+(?:\.\d+)?)`;
 const ANGLE = new RegExp(
   `^(?:([NSEW]) )?([+-])? ?${NUMBER}°?(?: ${NUMBER}'?(?: ${NUMBER}"?)?)?(?: ([NSEW]))?$`,
 );
@@ -39,8 +39,9 @@ export function readCoordinates(typed: string, axis: Axis): Result<Partial<Posit
   if (angle) return toDegrees(angle, axis);
 
   const [pair, rival] = readPairs(text);
-  if (rival)
-    return refuse('It is not clear where the latitude ends. Put a comma and a space there.');
+  // Halves in two notations are more likely one angle with a slip in it.
+  if (rival || pair?.[0].parts.length !== pair?.[1].parts.length)
+    return refuse('It is not clear where the latitude ends. Write both halves the same way.');
   return pair ? toPosition(pair) : unreadable;
 }
 
@@ -52,6 +53,8 @@ function tidy(typed: string): string {
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“]|''/g, '"')
+    .replace(/([°'"])(\.\d+)/g, '$2$1') // Sea charts write 51'.502 for 51.502'.
+    .replace(/(?<=^|[+-])\./g, '0.')
     .replace(/\s*([°'"])/g, '$1 ')
     .replace(/[A-Z]+/g, ' $& ')
     .replace(/[\s()[\]\u200B-\u200F\u202A-\u202E]+/g, ' ')

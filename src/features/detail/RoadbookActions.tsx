@@ -48,7 +48,7 @@ export function RoadbookActions({ roadbook, action }: { roadbook: Roadbook; acti
       <RoundButton
         icon="pencil-outline"
         label="Edit"
-        onPress={isRidden ? refusal.open : () => router.push(`/editor/${id}`)}
+        onPress={() => router.push(`/editor/${id}`)}
       />
       <RoundButton icon="dots-vertical" label="More actions" onPress={menu.open} />
       <Menu {...menu.props} title={name} actions={actions} />
@@ -56,7 +56,7 @@ export function RoadbookActions({ roadbook, action }: { roadbook: Roadbook; acti
       <ConfirmDelete {...deletion.props} name={name} onConfirm={remove} />
       <RideUnderWay
         {...refusal.props}
-        refused="edit or delete its roadbook"
+        refused="delete its roadbook"
         onConfirm={() => router.push('/ride')}
       />
     </>

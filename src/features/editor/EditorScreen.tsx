@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -6,9 +6,11 @@ import type { EditorMode } from '@core/roadbook/draft';
 import { useApp } from '@state/context';
 import type { EditorSource } from '@state/editor/drafts';
 import { createEditor } from '@state/editor/editor';
+import { useRiddenRoadbookId } from '@state/useRiddenRoadbookId';
 import { useStored } from '@state/useStored';
-import { Loaded } from '@ui/Message';
-import { Screen } from '@ui/Screen';
+import { Button } from '@ui/Button';
+import { Loaded, Message } from '@ui/Message';
+import { Header, Screen } from '@ui/Screen';
 
 import { AutomaticEditor } from './AutomaticEditor';
 import { EditorBar } from './EditorBar';
@@ -18,6 +20,18 @@ import { WaypointForm, type FormTarget } from './WaypointForm';
 export function EditorScreen() {
   const { id, mode = 'manual' } = useLocalSearchParams<{ id: string; mode?: EditorMode }>();
   const stored = useStored(useApp().drafts.readSource, id);
+  const isRidden = useRiddenRoadbookId() === id;
+
+  if (isRidden) {
+    return (
+      <Screen>
+        <Header title="Edit" onBack={router.back} />
+        <Message title="A ride is under way" detail="Stop it before you edit its roadbook.">
+          <Button kind="filled" label="Go to ride" onPress={() => router.replace('/ride')} />
+        </Message>
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <Loaded data={stored}>{(source) => <OpenEditor source={source} mode={mode} />}</Loaded>
