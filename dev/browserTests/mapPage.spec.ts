@@ -5,7 +5,7 @@ import { ford, gate, mill } from '@dev/testing/fixtures';
 
 import { openShippedPage } from './shippedPage';
 
-const noTiles = () => ({ sharp: [], coarse: [] });
+const noTiles = () => ({ stored: [], online: null });
 const progress = (activeWaypointSeq, reachedSeqs = []) => ({
   type: 'progress',
   progress: { activeWaypointSeq, reachedSeqs },

@@ -17,7 +17,7 @@ async function writeWhole(path: string, content: Uint8Array | string): Promise<v
 }
 
 export const tileStore: TileStore = {
-  urlOf: (packId, tile) => new File(tilesFolder(), tilePath(packId, tile)).uri,
+  urlOf: (packId, tile) => Paths.join(tilesFolder(), tilePath(packId, tile)),
   write: (packId, tile, bytes) => writeWhole(tilePath(packId, tile), bytes),
   remove: (packId) => deleteAsync(new Directory(tilesFolder(), packId).uri, { idempotent: true }),
   freeBytes: () => Paths.availableDiskSpace ?? null,

@@ -5,11 +5,14 @@ import type { TileClient, TileSource, TileStore } from '@core/ports/tiles';
 import { causeOf } from '@core/result';
 
 import { countTiles, type Strip } from './coverage';
-import { failureOf, type Failure } from './response';
+import { failureOf, isAbsent, type Failure } from './response';
 import type { Tile } from './tile';
 
 const REQUESTS_AT_ONCE = 4;
 const REPORT_EVERY_MS = 500;
+
+/** The lowest zooms come first, and a working server has those for everywhere. */
+const ABSENT_TILES_TO_GIVE_UP = 50;
 
 interface Ports {
   tileSource: TileSource;
@@ -19,7 +22,7 @@ interface Ports {
 }
 
 export interface Tally {
-  /** The share of the pack that is on disk, from 0 to 1. */
+  /** The share of the pack that is done, from 0 to 1. */
   progress: number;
   addedBytes: number;
 }
@@ -66,11 +69,12 @@ export async function downloadTiles(
   const missing = await listMissing(tileStore, packId, strips);
   const outcome = {
     storedCount: total - missing.length,
+    absentCount: 0,
     addedBytes: 0,
     failure: null as Failure | null,
   };
   const tally = (): Tally => ({
-    progress: outcome.storedCount / total,
+    progress: (outcome.storedCount + outcome.absentCount) / total,
     addedBytes: outcome.addedBytes,
   });
   let reportedAt = -Infinity;
@@ -83,12 +87,18 @@ export async function downloadTiles(
   async function fetchTile(tile: Tile): Promise<void> {
     const url = tileSource.getTileUrl(tile.z, tile.x, tile.y);
     const response = await tileClient.get(url, requests.signal);
-    const failure = failureOf(response, clock.now());
-    if (failure) return fail(failure);
-
-    await tileStore.write(packId, tile, response.body);
-    outcome.storedCount += 1;
-    outcome.addedBytes += response.body.length;
+    if (isAbsent(response)) {
+      outcome.absentCount += 1;
+      const isHopeless = outcome.absentCount >= Math.min(total, ABSENT_TILES_TO_GIVE_UP);
+      if (outcome.storedCount === 0 && isHopeless)
+        throw new Error('The map server has no tiles for this area.');
+    } else {
+      const failure = failureOf(response, clock.now());
+      if (failure) return fail(failure);
+      await tileStore.write(packId, tile, response.body);
+      outcome.storedCount += 1;
+      outcome.addedBytes += response.body.length;
+    }
     if (clock.now() - reportedAt < REPORT_EVERY_MS) return;
     reportedAt = clock.now();
     await onProgress(tally());
@@ -100,5 +110,5 @@ export async function downloadTiles(
       fetchTile(tile).catch((error: unknown) => fail({ reason: causeOf(error), retryAt: null })),
     { concurrency: REQUESTS_AT_ONCE },
   );
-  return { ...tally(), failure: outcome.failure };
+  return { ...tally(), absentCount: outcome.absentCount, failure: outcome.failure };
 }

@@ -24,11 +24,16 @@ export interface Pack extends PackChoice {
   bytes: number;
   /** From 0 to 1. */
   progress: number;
+  /** Why it has failed, or what a ready pack had to do without. */
   failure: string | null;
   /** The server asked for no requests before this time. */
   retryAt: number | null;
   /** The roadbook's, when the pack was planned. */
   routeVersion: number;
+}
+
+export function isDownloading({ state }: Pack): boolean {
+  return state === 'queued' || state === 'downloading';
 }
 
 export function isOutdated(pack: Pack, roadbook: Roadbook): boolean {

@@ -28,6 +28,11 @@ function reasonFor(status: number): string {
   return 'A page came in place of a map tile. On Wi-Fi, you may need to sign in.';
 }
 
+/** Some providers have no tiles for open sea, or outside their own country. */
+export function isAbsent({ status }: TileResponse): boolean {
+  return status === 204 || status === 404;
+}
+
 /** Why a response is not a tile. Null when it is one. */
 export function failureOf({ status, retryAfter, body }: TileResponse, now: number): Failure | null {
   if (status === 200 && isImage(body)) return null;

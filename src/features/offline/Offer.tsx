@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import type { PackChoice } from '@core/tiles/pack';
+import type { Pack, PackChoice } from '@core/tiles/pack';
 import { estimatePack, firstOffer } from '@core/tiles/plan';
 import { bytesText, countText } from '@core/units/words';
 import { useApp } from '@state/context';
@@ -28,6 +28,8 @@ const TOP_ZOOMS: Segment<number>[] = [
 
 interface Props {
   roadbookId: string;
+  /** The pack to update, if there is one. */
+  pack: Pack | undefined;
   isAlone: boolean;
   action: Action;
 }
@@ -38,14 +40,19 @@ export function Offer(props: Props) {
   return <Loaded data={stored}>{(route) => <RouteOffer {...props} route={route} />}</Loaded>;
 }
 
-function RouteOffer({ roadbookId, route, isAlone, action }: Props & { route: Route }) {
+function RouteOffer({ roadbookId, pack, route, isAlone, action }: Props & { route: Route }) {
   const { packs, services } = useApp();
-  const [choice, setChoice] = useState(() => firstOffer(linesOf(route)));
+  const [choice, setChoice] = useState(() => {
+    const offer = firstOffer(linesOf(route));
+    return { ...offer, maxZoom: pack?.maxZoom ?? offer.maxZoom };
+  });
   const [showsChoices, setShowsChoices] = useState(isAlone);
-  const { size, refusal } = useMemo(
-    () => estimatePack(linesOf(route), choice, services.tileStore.freeBytes()),
-    [route, choice, services],
-  );
+  const { size, refusal } = useMemo(() => {
+    const freeBytes = services.tileStore.freeBytes();
+    // The tiles that a pack has already need no more room.
+    const roomBytes = freeBytes === null ? null : freeBytes + (pack?.bytes ?? 0);
+    return estimatePack(linesOf(route), choice, roomBytes);
+  }, [route, choice, services, pack]);
 
   const download = () =>
     action.run('The download did not start.', () => packs.download(roadbookId, choice));
@@ -82,7 +89,7 @@ function RouteOffer({ roadbookId, route, isAlone, action }: Props & { route: Rou
           fill
           kind={isAlone ? 'filled' : 'outlined'}
           size={isAlone ? 'main' : 'target'}
-          label="Download"
+          label={pack ? 'Update' : 'Download'}
           disabled={refusal !== null}
           onPress={download}
         />

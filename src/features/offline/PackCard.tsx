@@ -1,5 +1,5 @@
 import type { Roadbook } from '@core/roadbook/roadbook';
-import { NO_MAP_SOURCE } from '@core/tiles/pack';
+import { isDownloading, isOutdated, NO_MAP_SOURCE } from '@core/tiles/pack';
 import { useApp } from '@state/context';
 import { usePack } from '@state/packs/usePack';
 import { useAction } from '@state/useAction';
@@ -22,6 +22,7 @@ export function PackCard({ roadbook, isAlone = false }: Props) {
   const { tileSource } = useApp().services;
   const pack = usePack(roadbook.id);
   const action = useAction();
+  const needsTiles = !pack || (isOutdated(pack, roadbook) && !isDownloading(pack));
   return (
     <Card gap="gutter">
       <Row gap="m">
@@ -31,8 +32,10 @@ export function PackCard({ roadbook, isAlone = false }: Props) {
         </Column>
       </Row>
       {pack && <PackStatus pack={pack} roadbook={roadbook} action={action} />}
-      {!pack && tileSource && <Offer roadbookId={roadbook.id} isAlone={isAlone} action={action} />}
-      {!pack && !tileSource && <Notice tone="textSoft" text={NO_MAP_SOURCE} />}
+      {needsTiles && tileSource && (
+        <Offer roadbookId={roadbook.id} pack={pack} isAlone={isAlone} action={action} />
+      )}
+      {needsTiles && !tileSource && <Notice tone="textSoft" text={NO_MAP_SOURCE} />}
       {action.error && <Notice tone="danger" text={action.error} />}
     </Card>
   );

@@ -1,5 +1,5 @@
 import type { Roadbook } from '@core/roadbook/roadbook';
-import { isOutdated, packStatusText, type Pack } from '@core/tiles/pack';
+import { isDownloading, isOutdated, packStatusText, type Pack } from '@core/tiles/pack';
 import { useApp } from '@state/context';
 import type { Action } from '@state/useAction';
 import { Bar } from '@ui/Bar';
@@ -20,10 +20,11 @@ interface Props {
 export function PackStatus({ pack, roadbook, action }: Props) {
   const { packs } = useApp();
   const deletion = useSheet();
-  const isBusy = pack.state === 'queued' || pack.state === 'downloading';
-  const needsUpdate = pack.state === 'ready' && isOutdated(pack, roadbook);
+  const isBusy = isDownloading(pack);
+  const isCurrent = !isOutdated(pack, roadbook);
 
-  const complete = () => action.run('The download did not start.', () => packs.complete(pack));
+  const retry = () =>
+    action.run('The download did not start.', () => packs.download(roadbook.id, pack));
   const cancel = () => action.run('The download was not cancelled.', () => packs.cancel(pack));
   const remove = () => action.run('The map was not deleted.', () => packs.remove(roadbook.id));
 
@@ -31,7 +32,7 @@ export function PackStatus({ pack, roadbook, action }: Props) {
     <>
       <Column gap="s">
         <Row gap="s">
-          {pack.state === 'ready' && !needsUpdate && <Icon name="check-circle" tone="reached" />}
+          {pack.state === 'ready' && isCurrent && <Icon name="check-circle" tone="reached" />}
           <Column fill>
             <Text variant="strong">{packStatusText(pack, roadbook)}</Text>
           </Column>
@@ -46,14 +47,8 @@ export function PackStatus({ pack, roadbook, action }: Props) {
           label={isBusy ? 'Cancel' : 'Delete'}
           onPress={isBusy ? cancel : deletion.open}
         />
-        {(pack.state === 'failed' || needsUpdate) && (
-          <Button
-            fill
-            kind="filled"
-            size="target"
-            label={needsUpdate ? 'Update' : 'Retry'}
-            onPress={complete}
-          />
+        {pack.state === 'failed' && isCurrent && (
+          <Button fill kind="filled" size="target" label="Retry" onPress={retry} />
         )}
       </Row>
       <Confirm

@@ -37,8 +37,8 @@ it('acceptance 10: after a download, the Map tab gets its tiles in airplane mode
 
   await happen(() => phone.map.send({ type: 'tileWanted', tile: tileAt(gate, 15) }));
 
-  const [firstUrl] = phone.map.takeMessages().at(-1).urls.sharp;
-  expect(existsSync(decodeURI(new URL(firstUrl).pathname))).toBe(true);
+  const [{ url }] = phone.map.takeMessages().at(-1).urls.stored;
+  expect(existsSync(decodeURI(new URL(url).pathname))).toBe(true);
 });
 
 it('shows the tiles and the size before a download', async () => {

@@ -30,7 +30,7 @@ const beads = addBeads(map);
 const puck = addPuck(map);
 const camera = addCamera(map, lines.bounds);
 
-const world: { homeLon?: number; waypointCount: number } = { waypointCount: 0 };
+const world: { homeLon?: number; waypoints: Line } = { waypoints: [] };
 
 /** Puts everything in one copy of the world, so that a route across 180° stays whole. */
 function place<Points extends Line>(points: Points): Points {
@@ -53,9 +53,10 @@ function showRoute(waypoints: MapWaypoint[], isEditable: boolean): void {
   beads.setWaypoints(waypoints, isEditable);
 
   // A waypoint that was typed in can be anywhere on Earth.
-  const added = waypoints.length === world.waypointCount + 1 ? waypoints.at(-1) : undefined;
-  if (added && isEditable) camera.reveal(added);
-  world.waypointCount = waypoints.length;
+  const known = new Set(world.waypoints.map(({ lat, lon }) => `${lat},${lon}`));
+  const fresh = waypoints.find(({ lat, lon }) => !known.has(`${lat},${lon}`));
+  if (fresh && isEditable) camera.reveal(fresh);
+  world.waypoints = waypoints;
 }
 
 function receive(message: ToPage): void {

@@ -7,7 +7,7 @@ import {
 } from 'leaflet';
 
 import { TILE_SIZE, tileAt, tileKey, type Tile } from '@core/tiles/tile';
-import type { TileUrls } from '@core/tiles/tileUrls';
+import type { StoredTile, TileUrls } from '@core/tiles/tileUrls';
 
 import { send, toPosition } from './bridge';
 
@@ -15,39 +15,30 @@ const RETRY_EVERY_MS = 15_000;
 
 interface Slot {
   tile: Tile;
-  hasFailed: boolean;
+  shows: 'waiting' | 'blank' | 'enlarged' | 'sharp';
   done: DoneCallback;
 }
 
-/** The first of `options` whose image loads. */
-async function firstLoaded<Option extends { url: string }>(options: Option[]) {
-  for (const option of options) {
+function loadImage(url: string): Promise<HTMLImageElement | null> {
+  return new Promise((resolve) => {
     const image = new Image();
-    const hasLoaded = await new Promise((resolve) => {
-      image.onload = () => resolve(true);
-      image.onerror = () => resolve(false);
-      image.src = option.url;
-    });
-    if (hasLoaded) return { ...option, image };
+    image.onload = () => resolve(image);
+    image.onerror = () => resolve(null);
+    image.src = url;
+  });
+}
+
+/** The sharpest that is on disk, enlarged so that the part of it that is `tile` fills the slot. */
+async function loadStored(tile: Tile, stored: StoredTile[]) {
+  for (const { url, zoomsOut } of stored) {
+    const image = await loadImage(url);
+    if (!image) continue;
+    const times = 2 ** zoomsOut;
+    const offset = (index: number) => `${-(index % times) * TILE_SIZE}px`;
+    image.style.transform = `translate(${offset(tile.x)}, ${offset(tile.y)}) scale(${times})`;
+    return { image, isSharp: zoomsOut === 0 };
   }
   return null;
-}
-
-async function showSharp(element: HTMLElement, urls: TileUrls): Promise<boolean> {
-  const found = await firstLoaded(urls.sharp.map((url) => ({ url })));
-  if (found) element.append(found.image);
-  return found !== null;
-}
-
-/** Enlarges a lower zoom's tile, so that the part of it that is this tile fills the slot. */
-async function showCoarse(element: HTMLElement, tile: Tile, urls: TileUrls): Promise<boolean> {
-  const found = await firstLoaded(urls.coarse);
-  if (!found) return false;
-  const times = 2 ** found.zoomsOut;
-  const offset = (index: number) => `${-(index % times) * TILE_SIZE}px`;
-  found.image.style.transform = `translate(${offset(tile.x)}, ${offset(tile.y)}) scale(${times})`;
-  element.prepend(found.image);
-  return true;
 }
 
 /** A tile layer that asks the app where each tile may be found. */
@@ -57,7 +48,7 @@ export function addTiles(map: LeafletMap) {
   class AskingLayer extends GridLayer {
     override createTile({ z, x, y }: Coords, done: DoneCallback): HTMLElement {
       const element = DomUtil.create('div', 'slot');
-      slots.set(element, { tile: { z, x, y }, hasFailed: false, done });
+      slots.set(element, { tile: { z, x, y }, shows: 'waiting', done });
       send({ type: 'tileWanted', tile: { z, x, y } });
       return element;
     }
@@ -69,22 +60,37 @@ export function addTiles(map: LeafletMap) {
 
   function reportCoverage(): void {
     const middle = tileAt(toPosition(map.getCenter()), Math.round(map.getZoom()));
-    send({ type: 'coverage', isBlank: slotsFor(middle).some(([, slot]) => slot.hasFailed) });
+    send({
+      type: 'coverage',
+      isBlank: slotsFor(middle).some(([, slot]) => slot.shows === 'blank'),
+    });
   }
 
   async function fill(element: HTMLElement, slot: Slot, urls: TileUrls): Promise<void> {
-    const sharp = showSharp(element, urls);
-    // A weak signal can keep the sharp one pending for a long time.
-    slot.hasFailed = !(await showCoarse(element, slot.tile, urls)) && !(await sharp);
-    slot.done(undefined, element);
-    reportCoverage();
+    function show(shows: Slot['shows'], ...images: HTMLImageElement[]): void {
+      element.replaceChildren(...images);
+      if (slot.shows === 'waiting') slot.done(undefined, element);
+      slot.shows = shows;
+      reportCoverage();
+    }
+
+    // Shown at once, since a weak signal can keep the online tile pending for a long time.
+    const stored = await loadStored(slot.tile, urls.stored);
+    if (stored) show(stored.isSharp ? 'sharp' : 'enlarged', stored.image);
+    if (stored?.isSharp) return;
+
+    const online = urls.online && (await loadImage(urls.online));
+    if (online) show('sharp', online);
+    else if (!stored) show('blank');
   }
 
   const layer = new AskingLayer().on('tileunload', ({ tile }) => slots.delete(tile));
   map.on('moveend', reportCoverage);
   // The network may be back.
   setInterval(() => {
-    slots.forEach(({ tile, hasFailed }) => hasFailed && send({ type: 'tileWanted', tile }));
+    for (const { tile, shows } of slots.values()) {
+      if (shows === 'blank' || shows === 'enlarged') send({ type: 'tileWanted', tile });
+    }
   }, RETRY_EVERY_MS);
 
   return {

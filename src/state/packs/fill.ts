@@ -35,10 +35,11 @@ export async function fill(services: Services, shelf: Shelf, job: Job): Promise<
   }
 
   await shelf.save({ ...pack, state: 'downloading' });
-  const { failure, ...tally } = await downloadTiles(
+  const { failure, absentCount, ...tally } = await downloadTiles(
     { ...services, tileSource },
     { packId: pack.id, strips, signal, onProgress: (soFar) => shelf.save(counting(soFar)) },
   );
   if (failure) return failed({ ...counting(tally), retryAt: failure.retryAt }, failure.reason);
-  return { ...counting(tally), state: 'ready' };
+  const gaps = `The map server lacks ${countText(absentCount, 'tile')} of this area.`;
+  return { ...counting(tally), state: 'ready', failure: absentCount > 0 ? gaps : null };
 }

@@ -73,6 +73,33 @@ describe('a download', () => {
   });
 });
 
+describe('a tile that the server lacks', () => {
+  const notFound = { status: 404, retryAfter: null, body: new Uint8Array() };
+
+  it('is passed over, and counted', async () => {
+    const { pack, requests } = await startDownload();
+    await pass(1000);
+
+    requests.mockResolvedValueOnce(notFound);
+    await pass();
+
+    expect(pack()).toMatchObject({
+      state: 'ready',
+      failure: 'The map server lacks 1 tile of this area.',
+    });
+  });
+
+  it('fails the pack when the server has no others', async () => {
+    const { app, phone, roadbookId } = await install({ roadbooks: [riverWalk] });
+    jest.spyOn(phone.services.tileClient, 'get').mockResolvedValue(notFound);
+
+    await app.packs.download(roadbookId, choice);
+    await pass();
+
+    expect(packsOf(app)[0].state).toBe('failed');
+  });
+});
+
 describe('a failure', () => {
   it.each([
     [{ network: 'offline' }, 'The map server could not be reached.'],
@@ -113,7 +140,7 @@ describe('Retry', () => {
     await pass(ms);
     download.phone.conditions.setState({ tilesLeft: Infinity });
     download.requests.mockClear();
-    await download.app.packs.complete(download.pack());
+    await download.app.packs.download(download.roadbookId, choice);
     return download;
   }
 

@@ -83,13 +83,13 @@ export function createPacks(services: Services, database: Database) {
     load: shelf.load,
     remove,
 
-    download(roadbookId: string, choice: PackChoice): Promise<void> {
+    /** Download, Retry and Update. A pack that is there already fetches only what it lacks. */
+    download(roadbookId: string, { shape, maxZoom }: PackChoice): Promise<void> {
+      const before = packOf(roadbookId) ?? null;
       const empty = { minZoom: MIN_PACK_ZOOM, bytes: 0, progress: 0, retryAt: null };
-      return enqueue({ ...empty, ...choice, id: services.newId(), roadbookId }, null);
+      const start = before ?? { ...empty, id: services.newId(), roadbookId };
+      return enqueue({ ...start, shape, maxZoom }, before);
     },
-
-    /** Retry and Update: both fetch only what the pack lacks. */
-    complete: (pack: Pack) => enqueue(pack, pack),
 
     async cancel(pack: Pack): Promise<void> {
       const before = (await halt(pack))?.before;

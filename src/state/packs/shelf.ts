@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import type { TileStore } from '@core/ports/tiles';
-import type { Pack } from '@core/tiles/pack';
+import { isDownloading, type Pack } from '@core/tiles/pack';
 import type { Database } from '@data/database';
 import { deletePack, listPacks, writePack } from '@data/packs';
 
@@ -11,7 +11,7 @@ export function failed(pack: Pack, failure: string): Pack {
 
 /** A pack as it really is at launch, whatever the database last heard. */
 function afterLaunch(pack: Pack, hasFolder: boolean): Pack {
-  if (pack.state === 'queued' || pack.state === 'downloading') {
+  if (isDownloading(pack)) {
     return failed(pack, 'The app was closed during the download.');
   }
   // A backup restores the database without the tiles.
