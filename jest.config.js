@@ -1,6 +1,8 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that ship only ES modules or untranspiled React Native code. */
 const NEEDS_BABEL = [
-  '(jest-)?react-native',
+  'react-native(?!-paper|-svg|-screens)',
   '@react-native',
   '@?expo',
   'standard-navigation',
@@ -40,6 +42,8 @@ const phone = (platform) => ({
 module.exports = {
   // The first screen test compiles the whole app.
   testTimeout: 120_000,
+  // On two cores, Jest's default would leave one idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       ...shared,
