@@ -9,7 +9,7 @@ export default defineConfig({
   testDir: 'dev/browserTests',
   // The first visit to the preview waits for Metro to bundle the app.
   timeout: 240_000,
-  workers: 1,
+  workers: 2,
   reporter: 'list',
   use: {
     launchOptions,
