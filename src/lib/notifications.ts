@@ -1,13 +1,13 @@
 import * as Notifications from 'expo-notifications';
 
-const CHANNEL_ID = 'cues';
+const CUE_CHANNEL = 'cues';
 
 /** The same for every cue, so that a new one replaces the last. */
 const NOTIFICATION_ID = 'cue';
 
 /** Only Android has channels. One with no `sound` key gets the default sound. */
 function ensureChannel(): Promise<unknown> {
-  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  return Notifications.setNotificationChannelAsync(CUE_CHANNEL, {
     name: 'Ride cues',
     importance: Notifications.AndroidImportance.HIGH,
     enableVibrate: true,
@@ -27,6 +27,6 @@ export async function notify(body: string): Promise<void> {
     identifier: NOTIFICATION_ID,
     content: { body, sound: true },
     // Immediate on both systems.
-    trigger: { channelId: CHANNEL_ID },
+    trigger: { channelId: CUE_CHANNEL },
   });
 }

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { Position } from '@core/geo/position';
 import { touches } from '@core/tiles/bbox';
 import { MIN_PACK_ZOOM, NO_MAP_SOURCE } from '@core/tiles/pack';
-import { scaleBar } from '@core/tiles/scale';
+import { roundScale } from '@core/tiles/scale';
 import { tileAt } from '@core/tiles/tile';
 import { useApp, useUnits } from '@state/context';
 import { Column, Row } from '@ui/layout';
@@ -30,7 +30,7 @@ export function MapLegend({ status, view, hasRail, children }: Props) {
   const { tileSource } = services;
   const colors = useColors();
   const units = useUnits();
-  const scale = view && scaleBar(view.centre.lat, view.zoom, units);
+  const scale = view && roundScale(view.centre.lat, view.zoom, units);
   const isAbovePack = useStore(
     packs.store,
     (shelf) =>

@@ -13,7 +13,7 @@ export interface MapLook {
   tiles: 'plain' | 'dimmed' | 'tinted';
 }
 
-export interface MapPosition extends Position {
+export interface PuckPosition extends Position {
   accuracyM: number;
 }
 
@@ -22,7 +22,7 @@ export type ToPage =
   | { type: 'route'; waypoints: MapWaypoint[]; isEditable: boolean }
   | { type: 'track'; lines: Line[] }
   | { type: 'progress'; progress: BeadProgress }
-  | { type: 'position'; position: MapPosition | null }
+  | { type: 'position'; position: PuckPosition | null }
   | { type: 'heading'; headingDeg: number | null }
   | { type: 'follow'; isOn: boolean }
   | { type: 'fit' }

@@ -33,7 +33,7 @@ function follow(outline: Line, places: Place[], toleranceM: number): Followed {
   const bends = simplifyLine(outline, toleranceM - FIRST_PASS_M - SAME_SPOT_M);
   const located = locatePlaces(places, bends);
   const isDetour = ({ gapM }: Located) => gapM > toleranceM;
-  const stops = located.flatMap((each) => (isDetour(each) ? outAndBack(each, bends) : each));
+  const stops = located.flatMap((each) => (isDetour(each) ? asDetour(each, bends) : each));
   const waypoints = interleave(bends, stops);
 
   if (waypoints.length <= MAX_WAYPOINTS) {
@@ -45,7 +45,7 @@ function follow(outline: Line, places: Place[], toleranceM: number): Followed {
 }
 
 /** Leaves the track beside the place and returns there, so that the other legs stay on it. */
-function outAndBack(located: Located, bends: Line): Located[] {
+function asDetour(located: Located, bends: Line): Located[] {
   const [from = located.place, to = from] = bends.slice(Math.floor(located.order));
   const junction = { ...located, place: barePlace(between(from, to, located.order % 1)) };
   return [junction, located, junction];

@@ -20,7 +20,7 @@ export interface Sketch {
 
 export function sketchOf(waypoints: Line, trail: Line[]): Sketch {
   const lines = unwrapLines([...sample([waypoints]), ...sample(trail)]);
-  const [legs = [], ...trailLines] = fitToSquare(lines.map((line) => line.map(toWorld)));
+  const [legs = [], ...trailLines] = scaleIntoSketch(lines.map((line) => line.map(toWorld)));
   return {
     legsPath: toPath(legs),
     trailPath: trailLines.map(toPath).join(''),
@@ -35,7 +35,7 @@ function sample(lines: Line[]): Line[] {
   );
 }
 
-function fitToSquare(lines: WorldPoint[][]): WorldPoint[][] {
+function scaleIntoSketch(lines: WorldPoint[][]): WorldPoint[][] {
   const { left, top, right, bottom } = boxAround(lines.flat());
   const span = Math.max(right - left, bottom - top) || 1;
   const place = (offset: number) => Math.round((offset / span + 0.5) * SKETCH_SIZE * 10) / 10;

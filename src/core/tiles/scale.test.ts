@@ -1,4 +1,4 @@
-import { scaleBar } from './scale';
+import { roundScale } from './scale';
 
 // At zoom 14, a point on the screen is 9.54 m of the equator.
 it.each([
@@ -6,5 +6,5 @@ it.each([
   ['imperial', '0.5 mi', 84],
   ['nautical', '0.2 NM', 39],
 ])('in %s units, draws %s as %d points', (units, text, width) => {
-  expect(scaleBar(0, 14, units)).toEqual({ text, width: expect.closeTo(width, 0) });
+  expect(roundScale(0, 14, units)).toEqual({ text, width: expect.closeTo(width, 0) });
 });

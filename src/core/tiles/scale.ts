@@ -13,7 +13,7 @@ function unitFor(metres: number, units: Units): [name: string, lengthM: number] 
 }
 
 /** The longest round distance that fits a scale bar, and its width on the screen. */
-export function scaleBar(lat: number, zoom: number, units: Units) {
+export function roundScale(lat: number, zoom: number, units: Units) {
   const metresPerPoint = (360 * METRES_PER_DEGREE * lonScale(lat)) / (TILE_SIZE * 2 ** zoom);
   const [unit, unitM] = unitFor(metresPerPoint * MAX_WIDTH, units);
   const most = (metresPerPoint * MAX_WIDTH) / unitM;

@@ -4,13 +4,13 @@ import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { legM, type Waypoint } from '@core/roadbook/roadbook';
 import { distanceText, positionText, shortText } from '@core/units/words';
 import { useUnits } from '@state/context';
+import { BeadRow } from '@ui/BeadRow';
 import { Column } from '@ui/layout';
 import { pagePadding } from '@ui/Screen';
 import { Sheet } from '@ui/Sheet';
 import { Text } from '@ui/Text';
 import { Touchable } from '@ui/Touchable';
 import { WaypointNotes } from '@ui/WaypointNotes';
-import { WaypointRow } from '@ui/WaypointRow';
 
 interface Props {
   waypoints: Waypoint[];
@@ -29,7 +29,7 @@ export function WaypointList({ waypoints, header }: Props) {
         aria-label={`Waypoint ${waypoint.seq + 1}, ${waypoint.name}, leg ${leg}, total ${total}`}
         onPress={() => setOpened(waypoint)}
       >
-        <WaypointRow seq={waypoint.seq} place={waypoint}>
+        <BeadRow seq={waypoint.seq} place={waypoint}>
           <Column style={styles.figures}>
             <Text variant="strong" capped>
               {leg}
@@ -38,7 +38,7 @@ export function WaypointList({ waypoints, header }: Props) {
               {total}
             </Text>
           </Column>
-        </WaypointRow>
+        </BeadRow>
       </Touchable>
     );
   }

@@ -10,12 +10,12 @@ import { RouteMap } from '@map/RouteMap';
 import { useUnits } from '@state/context';
 import type { Editor } from '@state/editor/editor';
 import { Banner } from '@ui/Banner';
+import { BeadRow } from '@ui/BeadRow';
 import { Card, Column, Row } from '@ui/layout';
 import { pagePadding } from '@ui/Screen';
 import { Text } from '@ui/Text';
 import { space } from '@ui/theme/tokens';
 import { Touchable } from '@ui/Touchable';
-import { WaypointRow } from '@ui/WaypointRow';
 
 import { MarkButton } from './MarkButton';
 import { UndoButton } from './UndoButton';
@@ -65,7 +65,7 @@ export function AutomaticEditor({ editor, openForm }: Props) {
             aria-label={`Waypoint ${seq + 1}, ${place.name}`}
             onPress={() => openForm({ seq })}
           >
-            <WaypointRow seq={seq} place={place} />
+            <BeadRow seq={seq} place={place} />
           </Touchable>
         )}
         ListEmptyComponent={

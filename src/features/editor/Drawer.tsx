@@ -8,6 +8,7 @@ import type { DraftWaypoint } from '@core/roadbook/draft';
 import { routeSizeText } from '@core/units/words';
 import { useUnits } from '@state/context';
 import type { Editor } from '@state/editor/editor';
+import { beadRowLayout } from '@ui/BeadRow';
 import { Icon } from '@ui/Icon';
 import { Column, Row } from '@ui/layout';
 import { RoundButton } from '@ui/RoundButton';
@@ -15,7 +16,6 @@ import { Text } from '@ui/Text';
 import { useColors } from '@ui/theme/Theme';
 import { radius, space, touch } from '@ui/theme/tokens';
 import { Touchable } from '@ui/Touchable';
-import { waypointRowLayout } from '@ui/WaypointRow';
 
 import { DrawerRow } from './DrawerRow';
 import { UndoButton } from './UndoButton';
@@ -77,7 +77,7 @@ export function Drawer({ editor, waypoints, onOpen }: Props) {
         <ReorderableList
           data={waypoints}
           keyExtractor={(waypoint) => String(waypoint.key)}
-          getItemLayout={waypointRowLayout}
+          getItemLayout={beadRowLayout}
           windowSize={5}
           onReorder={({ from, to }) => editor.reorder(from, to)}
           renderItem={({ item, index }) => (

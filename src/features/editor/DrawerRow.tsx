@@ -3,11 +3,11 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import type { Place } from '@core/roadbook/roadbook';
 import type { Editor } from '@state/editor/editor';
+import { BeadRow } from '@ui/BeadRow';
 import { Row } from '@ui/layout';
 import { RoundButton } from '@ui/RoundButton';
 import { useColors } from '@ui/theme/Theme';
 import { Touchable } from '@ui/Touchable';
-import { WaypointRow } from '@ui/WaypointRow';
 
 interface Props {
   editor: Editor;
@@ -30,7 +30,7 @@ export function DrawerRow({ editor, place, seq, isLast, onOpen }: Props) {
         onLongPress={startDrag}
         style={styles.words}
       >
-        <WaypointRow seq={seq} place={place} />
+        <BeadRow seq={seq} place={place} />
       </Touchable>
       <Row style={[styles.buttons, { borderColor: colors.rule }]}>
         <RoundButton

@@ -5,7 +5,7 @@ import { FULL_SAMPLING } from '@core/ride/sampling';
 import { signalOf, type Signal } from '@core/ride/signal';
 import { accuracyText } from '@core/units/words';
 import { useSettings } from '@state/context';
-import { useNow } from '@state/useNow';
+import { useTickingTime } from '@state/useTickingTime';
 import { Text } from '@ui/Text';
 import { useColors } from '@ui/theme/Theme';
 import { radius, space } from '@ui/theme/tokens';
@@ -14,7 +14,7 @@ import { Touchable } from '@ui/Touchable';
 export function MarkButton({ fix, onMark }: { fix: Fix | null; onMark: (fix: Fix) => void }) {
   const colors = useColors();
   const { requiredAccuracyM, units } = useSettings();
-  const signal = signalOf(fix, useNow(), FULL_SAMPLING, requiredAccuracyM);
+  const signal = signalOf(fix, useTickingTime(), FULL_SAMPLING, requiredAccuracyM);
   const isReady = signal === 'good';
   const tone = isReady ? 'onFill' : 'textSoft';
 

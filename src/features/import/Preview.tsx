@@ -9,6 +9,7 @@ import { MAX_ROADBOOK_NAME_LENGTH } from '@core/roadbook/roadbook';
 import { numberText } from '@core/units/words';
 import { useApp, useUnits } from '@state/context';
 import { useAction } from '@state/useAction';
+import { BeadRow } from '@ui/BeadRow';
 import { Button } from '@ui/Button';
 import { Field } from '@ui/Field';
 import { Form } from '@ui/Form';
@@ -17,12 +18,11 @@ import { Notice } from '@ui/Notice';
 import { RouteReadings } from '@ui/RouteReadings';
 import { Text } from '@ui/Text';
 import { space } from '@ui/theme/tokens';
-import { WaypointRow } from '@ui/WaypointRow';
 
 import { Choices } from './Choices';
 import { ContentSketch } from './ContentSketch';
 
-const WAYPOINTS_SHOWN = 5;
+const PREVIEWED_COUNT = 5;
 
 export function Preview({ preview }: { preview: ImportPreview }) {
   const { library } = useApp();
@@ -34,7 +34,7 @@ export function Preview({ preview }: { preview: ImportPreview }) {
   const { content, totalDistanceM, notices } = choice;
   const shownName = typedName ?? content.name;
   const name = checkName(shownName, MAX_ROADBOOK_NAME_LENGTH);
-  const hiddenCount = content.waypoints.length - WAYPOINTS_SHOWN;
+  const hiddenCount = content.waypoints.length - PREVIEWED_COUNT;
 
   const save = () =>
     saving.run('The roadbook was not saved.', async () => {
@@ -69,8 +69,8 @@ export function Preview({ preview }: { preview: ImportPreview }) {
         <Notice key={notice} tone="textSoft" text={notice} />
       ))}
       <Column style={styles.edgeToEdge}>
-        {content.waypoints.slice(0, WAYPOINTS_SHOWN).map((place, seq) => (
-          <WaypointRow key={seq} seq={seq} place={place} />
+        {content.waypoints.slice(0, PREVIEWED_COUNT).map((place, seq) => (
+          <BeadRow key={seq} seq={seq} place={place} />
         ))}
       </Column>
       {hiddenCount > 0 && (

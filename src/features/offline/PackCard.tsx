@@ -10,7 +10,7 @@ import { Text } from '@ui/Text';
 import { touch } from '@ui/theme/tokens';
 
 import { Offer } from './Offer';
-import { PackStatus } from './PackStatus';
+import { PackProgress } from './PackProgress';
 
 interface Props {
   roadbook: Roadbook;
@@ -31,7 +31,7 @@ export function PackCard({ roadbook, isAlone = false }: Props) {
           <Text variant="title">{roadbook.name}</Text>
         </Column>
       </Row>
-      {pack && <PackStatus pack={pack} roadbook={roadbook} action={action} />}
+      {pack && <PackProgress pack={pack} roadbook={roadbook} action={action} />}
       {needsTiles && tileSource && (
         <Offer roadbookId={roadbook.id} pack={pack} isAlone={isAlone} action={action} />
       )}

@@ -11,7 +11,7 @@ import type { Route } from '@state/route';
 import { useAction } from '@state/useAction';
 import { useIsInBackground } from '@state/useIsInBackground';
 import { useLocationAccess } from '@state/useLocationAccess';
-import { useNow } from '@state/useNow';
+import { useTickingTime } from '@state/useTickingTime';
 import { Column } from '@ui/layout';
 import { Segments, type Segment } from '@ui/Segments';
 import { TextScaleCap } from '@ui/Text';
@@ -43,7 +43,7 @@ export function Cockpit({ ride, route }: { ride: Ride; route: Route }) {
   const settings = useSettings();
   const access = useLocationAccess();
   const action = useAction();
-  const now = useNow();
+  const now = useTickingTime();
   const { isShort, textScaleCap } = useRoom();
   const [module, setModule] = useState<Module>('navigation');
 

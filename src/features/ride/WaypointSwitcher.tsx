@@ -5,6 +5,7 @@ import type { Ride } from '@core/ride/ride';
 import type { Waypoint } from '@core/roadbook/roadbook';
 import { useApp } from '@state/context';
 import type { Action } from '@state/useAction';
+import { beadRowLayout, BeadRow } from '@ui/BeadRow';
 import { Row } from '@ui/layout';
 import { RoundButton } from '@ui/RoundButton';
 import { Sheet } from '@ui/Sheet';
@@ -13,7 +14,6 @@ import { useColors } from '@ui/theme/Theme';
 import { radius, space, touch } from '@ui/theme/tokens';
 import { Touchable } from '@ui/Touchable';
 import { useSheet } from '@ui/useSheet';
-import { waypointRowLayout, WaypointRow } from '@ui/WaypointRow';
 
 /** The picker opens with the active waypoint this many rows down. */
 const ROWS_ABOVE_ACTIVE = 3;
@@ -50,7 +50,7 @@ export function WaypointSwitcher({ ride, waypoints, action }: Props) {
           void choose(waypoint.seq);
         }}
       >
-        <WaypointRow seq={waypoint.seq} place={waypoint} state={state} />
+        <BeadRow seq={waypoint.seq} place={waypoint} state={state} />
       </Touchable>
     );
   }
@@ -94,7 +94,7 @@ export function WaypointSwitcher({ ride, waypoints, action }: Props) {
         <FlatList
           data={waypoints}
           initialScrollIndex={firstRow}
-          getItemLayout={waypointRowLayout}
+          getItemLayout={beadRowLayout}
           renderItem={({ item }) => row(item)}
         />
       </Sheet>

@@ -24,7 +24,7 @@ const UNITS: Segment<Units>[] = [
   { value: 'nautical', label: 'Nautical' },
 ];
 
-function unitsSample(units: Units): string {
+function exampleIn(units: Units): string {
   const speed = measureText(speedMeasure(5, units));
   return `${distanceText(120, units)} · ${distanceText(48_200, units)} · ${speed}`;
 }
@@ -49,7 +49,7 @@ export function SettingsScreen() {
       )}
       <ScrollView contentContainerStyle={pagePadding}>
         <Group title="Display">
-          <Setting label="Units" detail={unitsSample(settings.units)}>
+          <Setting label="Units" detail={exampleIn(settings.units)}>
             <Segments
               label="Units"
               segments={UNITS}

@@ -1,6 +1,6 @@
 import { circle, divIcon, DomUtil, marker, svg, type Map } from 'leaflet';
 
-import type { MapPosition } from '@map/messages';
+import type { PuckPosition } from '@map/messages';
 
 /** The user: a dot with a heading wedge, in a halo as wide as the fix is uncertain. */
 export function addPuck(map: Map) {
@@ -27,7 +27,7 @@ export function addPuck(map: Map) {
       halo.setStyle({ color });
     },
 
-    setPosition(position: MapPosition | null): void {
+    setPosition(position: PuckPosition | null): void {
       if (position) {
         dot.setLatLng([position.lat, position.lon]).addTo(map);
         halo.setLatLng(dot.getLatLng()).setRadius(position.accuracyM).addTo(map);

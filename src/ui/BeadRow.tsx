@@ -13,7 +13,7 @@ import { space } from './theme/tokens';
 const HEIGHT = 64;
 
 /** Lets a list of 2,000 jump to a row without measuring those before it. */
-export function waypointRowLayout(_rows: unknown, index: number) {
+export function beadRowLayout(_rows: unknown, index: number) {
   return { length: HEIGHT, offset: HEIGHT * index, index };
 }
 
@@ -25,7 +25,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function WaypointRow({ seq, place, state = 'ahead', children }: Props) {
+export function BeadRow({ seq, place, state = 'ahead', children }: Props) {
   const note = place.description || place.comments;
   const hasNote = note !== '' && note !== place.name;
   return (

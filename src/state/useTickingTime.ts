@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useApp } from './context';
 
 /** The time, once a second, so that a screen notices when fixes stop coming. */
-export function useNow(): number {
+export function useTickingTime(): number {
   const { clock, visibility } = useApp().services;
   const [now, setNow] = useState(clock.now);
 

@@ -17,7 +17,7 @@ interface Props {
   action: Action;
 }
 
-export function PackStatus({ pack, roadbook, action }: Props) {
+export function PackProgress({ pack, roadbook, action }: Props) {
   const { packs } = useApp();
   const deletion = useSheet();
   const isBusy = isDownloading(pack);
