@@ -66,7 +66,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.s,
-    paddingHorizontal: space.gutter,
+    paddingHorizontal: space.m,
+    minWidth: 72,
   },
   label: { flexShrink: 1 },
 });

@@ -11,7 +11,7 @@ import { space, typeScale } from './theme/tokens';
 interface Props {
   label: string;
   measure: Measure;
-  size?: 'hero' | 'reading' | 'page' | 'title' | 'strong';
+  size?: 'hero' | 'reading' | 'page' | 'title' | 'strong' | 'tag';
   children?: ReactNode;
 }
 

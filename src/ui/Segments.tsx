@@ -86,5 +86,10 @@ const styles = StyleSheet.create({
     minWidth: touch.main,
     borderRadius: radius.card - space.xs,
   },
-  content: { minHeight: touch.target, alignItems: 'center', justifyContent: 'center' },
+  content: {
+    paddingHorizontal: space.xs,
+    minHeight: touch.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -28,7 +28,9 @@ export function PackCard({ roadbook, isAlone = false }: Props) {
       <Row gap="m">
         <RouteSketch sketch={roadbook.sketch} height={touch.main} />
         <Column fill>
-          <Text variant="title">{roadbook.name}</Text>
+          <Text variant="title" numberOfLines={2}>
+            {roadbook.name}
+          </Text>
         </Column>
       </Row>
       {pack && <PackProgress pack={pack} roadbook={roadbook} action={action} />}

@@ -55,7 +55,7 @@ export function OrientationModule({ guidance, fix, heading, units, isShort }: In
       <Card flush fill>
         <ScrollView key={waypoint.seq} contentContainerStyle={styles.notes} persistentScrollbar>
           <Row gap="s" style={styles.heading}>
-            <Text variant="title" style={styles.name}>
+            <Text variant="title" capped style={styles.name}>
               {waypoint.name}
             </Text>
             {nextTurnDeg !== null && (
@@ -70,10 +70,10 @@ export function OrientationModule({ guidance, fix, heading, units, isShort }: In
         </ScrollView>
       </Card>
       <Row style={styles.strip}>
-        <Reading size="strong" label="Position" measure={position} />
-        <Reading size="strong" label="Accuracy" measure={accuracy} />
+        <Reading size={isShort ? 'tag' : 'strong'} label="Position" measure={position} />
+        <Reading size={isShort ? 'tag' : 'strong'} label="Accuracy" measure={accuracy} />
         <Reading
-          size="strong"
+          size={isShort ? 'tag' : 'strong'}
           label="Altitude"
           measure={shortMeasure(fix?.altitudeM ?? null, units)}
         />

@@ -51,7 +51,7 @@ describe('the "always" permission', () => {
 
     await press('Continue');
 
-    expect(screen.getByText('Pauses if you leave the app')).toBeVisible();
+    expect(screen.getByText('Pauses in the background')).toBeVisible();
   });
 
   it('when refused, is mentioned on return, with the ride running again', async () => {
@@ -60,7 +60,7 @@ describe('the "always" permission', () => {
     await change(phone, { isInBackground: true });
     await change(phone, { isInBackground: false });
 
-    expect(screen.getByText('Paused while you were away')).toBeVisible();
+    expect(screen.getByText('Was paused while away')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Pause' })).toBeVisible();
   });
 });

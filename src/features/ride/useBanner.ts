@@ -75,7 +75,7 @@ function useBackgroundBanner(access: LocationAccess): BannerContent | null {
   }
 
   const button = { label: 'OK', onPress: acknowledge };
-  if (wasPaused) return { icon, title: 'Paused while you were away', detail, button };
+  if (wasPaused) return { icon, title: 'Was paused while away', detail, button };
   if (!isUnavailable || isWarned) return null;
-  return { icon, title: 'Pauses if you leave the app', detail, button };
+  return { icon, title: 'Pauses in the background', detail, button };
 }

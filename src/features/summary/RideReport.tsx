@@ -14,6 +14,11 @@ import { Header, pagePadding } from '@ui/Screen';
 import { Text } from '@ui/Text';
 import { space } from '@ui/theme/tokens';
 
+/** Any more digits would not fit across a phone. */
+const MAX_TOTAL_AS_HERO = 99;
+
+const NARROW_WIDTH = 380;
+
 /** The sketch takes what height the figures leave. */
 const sketchHeight = (windowHeight: number) => Math.min(240, Math.max(110, windowHeight - 600));
 
@@ -36,7 +41,8 @@ function outcomeOf(ride: Ride): string {
 
 function Figures({ summary: { ride, roadbookName, sketch } }: { summary: RideSummary }) {
   const units = useUnits();
-  const { height } = useWindowDimensions();
+  const { height, width, fontScale } = useWindowDimensions();
+  const size = width / fontScale < NARROW_WIDTH ? 'page' : 'reading';
   const reached = { value: `${ride.reachedSeqs.length} / ${ride.waypointTotal}`, unit: '' };
   return (
     <ScrollView contentContainerStyle={pagePadding}>
@@ -46,19 +52,27 @@ function Figures({ summary: { ride, roadbookName, sketch } }: { summary: RideSum
       >{`${dateText(ride.startedAt)} · ${roadbookName}`}</Text>
       <RouteSketch sketch={sketch} height={sketchHeight(height)} wide />
       <Reading
-        size={ride.waypointTotal < 100 ? 'hero' : 'reading'}
+        size={ride.waypointTotal <= MAX_TOTAL_AS_HERO ? 'hero' : 'reading'}
         label="Waypoints reached"
         measure={reached}
       />
       <Card gap="s" style={{ padding: space.s }}>
         <ReadingRow>
-          <Reading label="Time" measure={durationMeasure(ride.bankedMs)} />
-          <Reading label="Distance" measure={distanceMeasure(ride.distanceDoneM, units)} />
+          <Reading size={size} label="Time" measure={durationMeasure(ride.bankedMs)} />
+          <Reading
+            size={size}
+            label="Distance"
+            measure={distanceMeasure(ride.distanceDoneM, units)}
+          />
         </ReadingRow>
         <Rule />
         <ReadingRow>
-          <Reading label="Average" measure={speedMeasure(averageSpeedMs(ride), units)} />
-          <Reading label="Top speed" measure={speedMeasure(ride.maxSpeedMs, units)} />
+          <Reading
+            size={size}
+            label="Average"
+            measure={speedMeasure(averageSpeedMs(ride), units)}
+          />
+          <Reading size={size} label="Top speed" measure={speedMeasure(ride.maxSpeedMs, units)} />
         </ReadingRow>
       </Card>
     </ScrollView>
