@@ -15,7 +15,7 @@ const CENTRE = { x: 195, y: 422 };
 
 async function show(page, waypoints) {
   const map = await openShippedPage(page, test.info().outputDir, noTiles);
-  await map.tell({ type: 'route', waypoints, isEditable: false }, { type: 'fit' });
+  await map.tell({ type: 'route', waypoints, isEditable: false }, { type: 'open' });
   return map;
 }
 

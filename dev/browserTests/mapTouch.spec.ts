@@ -16,7 +16,7 @@ const eastOfMiddle = (points) => ({ ...MIDDLE, x: MIDDLE.x + points });
 
 async function edit(page, waypoints) {
   const map = await openShippedPage(page, test.info().outputDir);
-  await map.tell({ type: 'route', waypoints, isEditable: true }, { type: 'fit' });
+  await map.tell({ type: 'route', waypoints, isEditable: true }, { type: 'open' });
   return map;
 }
 

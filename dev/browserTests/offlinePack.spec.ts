@@ -36,7 +36,7 @@ async function showOffline(page, { folder, urlsFor }) {
   const map = await openShippedPage(page, folder, urlsFor);
   await map.tell(
     { type: 'route', waypoints: riverWalk.waypoints, isEditable: false },
-    { type: 'fit' },
+    { type: 'open' },
   );
   return map;
 }

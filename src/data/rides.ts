@@ -60,7 +60,7 @@ export async function shelveRide(sql: Sql, id: string): Promise<void> {
   await sql.run("UPDATE rides SET isCurrent = 0 WHERE id = ? AND state = 'finished'", [id]);
 }
 
-/** Keeps no position of the ride. */
+/** Keeps no position of the ride, not even the fix that finished it. */
 export async function discardRide(sql: Sql, id: string): Promise<void> {
   await sql.run('DELETE FROM rideFixes WHERE rideId = ?', [id]);
   await sql.run(

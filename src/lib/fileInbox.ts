@@ -12,7 +12,7 @@ function toIncoming(file: File, name: string): IncomingFile {
 
 /** For a copy that the system made for us, and would otherwise keep for good. */
 function toIncomingCopy(file: File, name: string): IncomingFile {
-  return { ...toIncoming(file, name), release: () => file.delete() };
+  return { ...toIncoming(file, name), release: async () => file.delete() };
 }
 
 /** iOS copies an opened file there, and may spell its path with or without `/private`. */

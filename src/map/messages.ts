@@ -25,6 +25,8 @@ export type ToPage =
   | { type: 'position'; position: PuckPosition | null }
   | { type: 'heading'; headingDeg: number | null }
   | { type: 'follow'; isOn: boolean }
+  /** The route has been sent: frame it, and start loading tiles. */
+  | { type: 'open' }
   | { type: 'fit' }
   | { type: 'zoom'; steps: number }
   | { type: 'tileUrls'; tile: Tile; urls: TileUrls };

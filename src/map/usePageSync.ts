@@ -53,7 +53,8 @@ export function usePageSync(
     tell(page, { type: 'route', waypoints: bare, isEditable });
   }, [page, waypoints, isEditable]);
   useEffect(() => tell(page, { type: 'track', lines: outline }), [page, outline]);
-  useSmallMessage(page, { type: 'fit' });
+  // After the route, which it frames, and before following, which overrules that.
+  useEffect(() => tell(page, { type: 'open' }), [page]);
 
   // Only these two, because the rest of a ride changes with every fix.
   const beads = progress && {

@@ -24,7 +24,7 @@ export function useAction() {
     }
   }, []);
 
-  return { run, error, isBusy };
+  return { run, error, isBusy, clearError: () => setError(null) };
 }
 
 export type Action = ReturnType<typeof useAction>;

@@ -53,16 +53,24 @@ export function Waiting({ text }: { text: string }) {
 
 interface LoadedProps<T> {
   data: Loadable<T>;
+  /** For a screen whose own way back comes with its data. */
+  headerMeanwhile?: ReactNode;
   children: (value: T) => ReactNode;
 }
 
-export function Loaded<T>({ data, children }: LoadedProps<T>) {
+export function Loaded<T>({ data, headerMeanwhile, children }: LoadedProps<T>) {
   if (data.status === 'ready') return children(data.value);
-  if (data.status === 'loading') return <Waiting text="Loading…" />;
   return (
-    <Message icon="database-alert-outline" title="This could not be loaded" detail={data.cause}>
-      <Button kind="filled" label="Try again" onPress={data.retry} />
-    </Message>
+    <>
+      {headerMeanwhile}
+      {data.status === 'loading' ? (
+        <Waiting text="Loading…" />
+      ) : (
+        <Message icon="database-alert-outline" title="This could not be loaded" detail={data.cause}>
+          <Button kind="filled" label="Try again" onPress={data.retry} />
+        </Message>
+      )}
+    </>
   );
 }
 

@@ -2,7 +2,7 @@ import { isOnEarth, type Position } from '@core/geo/position';
 import type { Place } from '@core/roadbook/roadbook';
 
 import { createSieve, paragraphs, readElevationM, readNumber, trackIfAny } from './routeFile';
-import type { Part, Route, RouteFile, Sieve, Track } from './routeFile';
+import type { Part, FileRoute, RouteFile, Sieve, Track } from './routeFile';
 import {
   childNamed,
   childrenNamed,
@@ -50,7 +50,7 @@ function readPlace(point: XmlElement): Place {
   };
 }
 
-function readRoute(rte: XmlElement, sieve: Sieve): Route {
+function readRoute(rte: XmlElement, sieve: Sieve): FileRoute {
   const points = childrenNamed(rte, 'rtept');
   const shape = points.flatMap((point) => [
     readPosition(point),

@@ -3,7 +3,7 @@ import { distanceM } from '@core/geo/sphere';
 import { MAX_WAYPOINTS, type Place } from '@core/roadbook/roadbook';
 
 import { followTrack } from './followTrack';
-import type { Part, Route, RouteFile, Track } from './routeFile';
+import type { Part, FileRoute, RouteFile, Track } from './routeFile';
 
 export interface Reading {
   waypoints: Place[];
@@ -64,7 +64,7 @@ function listed(file: RouteFile, waypoints: Place[], track: Line[]): Reading {
   return { waypoints, track, unusedPlaceCount: countUnused(file.places, waypoints), bends: null };
 }
 
-function alongRoutes(file: RouteFile, routes: Route[]): Reading {
+function alongRoutes(file: RouteFile, routes: FileRoute[]): Reading {
   const places = routes.flatMap((route) => route.places);
   const shapes = routes.map((route) => route.shape);
   // That many points are a line, and not a list of places.

@@ -11,7 +11,7 @@ export interface PlaceGroup extends Part {
   places: Place[];
 }
 
-export interface Route extends PlaceGroup {
+export interface FileRoute extends PlaceGroup {
   /** The places, with Garmin's shaping points between them. */
   shape: Line;
 }
@@ -25,7 +25,7 @@ export interface RouteFile extends Part {
   format: 'gpx' | 'kml';
   places: Place[];
   folders: PlaceGroup[];
-  routes: Route[];
+  routes: FileRoute[];
   tracks: Track[];
   /** Points left out for having no valid position. */
   unplacedCount: number;

@@ -4,7 +4,7 @@ export interface IncomingFile {
   sizeBytes: number;
   read(): Promise<Uint8Array>;
   /** Set when the file is a temporary copy, which should go once it is read or refused. */
-  release?(): void;
+  release?(): Promise<void>;
 }
 
 export interface FileInbox {

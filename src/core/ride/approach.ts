@@ -1,3 +1,6 @@
+import type { Position } from '@core/geo/position';
+import { distanceM } from '@core/geo/sphere';
+
 /** How the user has closed on the active waypoint since it became active. */
 export interface Approach {
   closestM: number;
@@ -22,6 +25,17 @@ interface Sighting {
   passM: number;
   gapM: number;
   isNearerToNext: boolean;
+}
+
+export function sightingOf(
+  active: Position,
+  next: Position | undefined,
+  nearest: Position,
+  end: Position,
+): Sighting {
+  const gapM = distanceM(end, active);
+  const isNearerToNext = next !== undefined && distanceM(end, next) < gapM;
+  return { passM: distanceM(nearest, active), gapM, isNearerToNext };
 }
 
 /** Leaving and missing both stand until the user comes closer than before. */

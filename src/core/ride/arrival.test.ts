@@ -129,6 +129,14 @@ describe('a missed waypoint', () => {
     expect(ride.state).toBe('finished');
   });
 
+  it('is skipped for the crossing of a figure of eight, though the finish lies there too', () => {
+    const eight = [at(0, 0), at(1000, 0), at(500, 70), at(0, 0), at(-1000, 0), at(0, 0)];
+
+    expect(rideThrough(eight, along(at(0, 0), at(1000, 0), at(-100, 0))).reachedSeqs).toEqual([
+      0, 1, 3,
+    ]);
+  });
+
   it('is still missed after a pause', () => {
     const missed = rideThrough(offTheRoad, along(at(0, 0), at(650, 0)));
 

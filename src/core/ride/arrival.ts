@@ -1,11 +1,12 @@
 import { between, type Position } from '@core/geo/position';
 import { closestPass, distanceM } from '@core/geo/sphere';
 
-import { approachAfter } from './approach';
+import { approachAfter, sightingOf } from './approach';
 import { reach } from './controls';
 import type { AccurateFix, Fix } from './fix';
+import { canRejoinAt, noteVisit } from './rejoin';
 import type { Ride } from './ride';
-import { isWithinLookahead, type Surroundings, type Target } from './surroundings';
+import type { Surroundings, Target } from './surroundings';
 
 /** Over a longer gap, a straight line says little about where the user went. */
 const MAX_BRIDGED_GAP_MS = 30_000;
@@ -13,10 +14,6 @@ const MAX_BRIDGED_GAP_MS = 30_000;
 /** Where the move that ends at `fix` is known to begin. */
 function moveStart(previous: Fix | null, fix: Fix): Position {
   return previous && fix.t - previous.t <= MAX_BRIDGED_GAP_MS ? previous : fix;
-}
-
-function isSamePlace(a: Position, b: Position, radiusM: number): boolean {
-  return distanceM(a, b) <= 2 * radiusM;
 }
 
 /** By more than the fix's own error, or jitter at the edge would count as leaving and returning. */
@@ -35,44 +32,44 @@ export function autoSwitch(
   around: Surroundings,
   radiusM: number,
 ): Ride {
-  const ahead = around.ahead.filter((target) => target.seq >= before.activeWaypointSeq);
-  let [active = around.finish] = ahead;
-  if (before.revisit === 'mustLeave') {
-    return isClearOf(active, fix, radiusM) ? { ...before, revisit: 'mayReturn' } : before;
-  }
-
-  const isAtFinish = (place: Position) => isSamePlace(place, around.finish, radiusM);
-  const visit = (ride: Ride, place: Position) =>
-    isAtFinish(place) ? { ...ride, hasVisitedFinish: true } : ride;
-
-  /** Never at a finish where the ride has already been, so that turning back does not end it. */
-  function canRejoinAt({ approach, hasVisitedFinish }: Ride, target: Target): boolean {
-    if (!approach?.hasLeft || (hasVisitedFinish && isAtFinish(target))) return false;
-    return isWithinLookahead(active, target, approach.gapM);
-  }
-
-  let ride = before.distanceDoneM === 0 ? visit(before, fix) : before;
-  let from = moveStart(ride.trace.lastAccepted, fix);
-  for (const [index, target] of ahead.entries()) {
-    const isActive = target.seq === ride.activeWaypointSeq;
-    if (!isActive && !canRejoinAt(ride, target)) break;
-
-    const pass = closestPass(target, from, fix);
-    if (pass.gapM <= radiusM) {
-      ride = visit(reach(ride, target.seq, fix.t), target);
-      // Only the rest of the move can reach the next one, or a hairpin would count twice.
-      from = between(from, fix, pass.share);
-    } else if (isActive && ride.revisit === null) {
-      const gapM = distanceM(fix, target);
-      const isNearerToNext = distanceM(fix, ahead[index + 1] ?? target) < gapM;
-      const sighting = {
-        passM: distanceM(between(from, fix, pass.share), target),
-        gapM,
-        isNearerToNext,
-      };
-      ride = { ...ride, approach: approachAfter(ride.approach, sighting, radiusM) };
-      active = target;
-    }
+  const hasSetOff = before.distanceDoneM > 0;
+  let ride = hasSetOff ? before : noteVisit(before, fix, around.finish, radiusM);
+  let from: Position | null = moveStart(ride.trace.lastAccepted, fix);
+  // Only the rest of the move can reach the next waypoint, or a hairpin would count twice.
+  while (from && ride.state === 'active') {
+    ({ ride, reachedAt: from } = reachOne(ride, { from, fix }, around, radiusM));
   }
   return ride;
+}
+
+interface Move {
+  from: Position;
+  fix: AccurateFix;
+}
+
+/** `reachedAt` is where along the move a waypoint was reached, if one was. */
+function reachOne(before: Ride, { from, fix }: Move, around: Surroundings, radiusM: number) {
+  const { finish } = around;
+  const [active, ...later] = around.ahead.filter(({ seq }) => seq >= before.activeWaypointSeq);
+  const nearestTo = (target: Target) => between(from, fix, closestPass(target, from, fix).share);
+  const isHit = (target: Target) => distanceM(nearestTo(target), target) <= radiusM;
+  const stay = (ride: Ride) => ({ ride, reachedAt: null });
+  const arrive = (target: Target) => ({
+    ride: noteVisit(reach(before, target.seq, fix.t), target, finish, radiusM),
+    reachedAt: nearestTo(target),
+  });
+
+  if (!active) return stay(before);
+  if (before.revisit === 'mustLeave') {
+    return stay(isClearOf(active, fix, radiusM) ? { ...before, revisit: 'mayReturn' } : before);
+  }
+  if (isHit(active)) return arrive(active);
+  if (before.revisit === 'mayReturn') return stay(before);
+
+  const sighting = sightingOf(active, later[0], nearestTo(active), fix);
+  const ride = { ...before, approach: approachAfter(before.approach, sighting, radiusM) };
+  const rejoined = later.find(
+    (target) => canRejoinAt(ride, { missed: active, target, finish }, radiusM) && isHit(target),
+  );
+  return rejoined ? arrive(rejoined) : stay(ride);
 }

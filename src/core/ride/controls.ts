@@ -43,5 +43,6 @@ export function chooseWaypoint(ride: Ride, seq: number): Ride {
 export function reach(ride: Ride, seq: number, at: number): Ride {
   const isNew = !ride.reachedSeqs.includes(seq);
   const marked = isNew ? { ...ride, reachedSeqs: [...ride.reachedSeqs, seq] } : ride;
-  return seq === ride.waypointTotal - 1 ? finish(marked, at) : aimAt(marked, seq + 1, null);
+  const isLast = seq === ride.waypointTotal - 1;
+  return isLast ? finish(aimAt(marked, seq, null), at) : aimAt(marked, seq + 1, null);
 }

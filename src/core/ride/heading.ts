@@ -11,8 +11,8 @@ export type Heading = CompassReading | { deg: number; source: 'course' | 'none' 
 export const NORTH_UP: Heading = { deg: 0, source: 'none' };
 
 /** The course takes over above 1 m/s and holds a little below it, so a walk does not flicker. */
-const TAKE_COURSE_ABOVE_MS = 1;
-const KEEP_COURSE_ABOVE_MS = 0.7;
+const TAKE_COURSE_SPEED_MS = 1;
+const KEEP_COURSE_SPEED_MS = 0.7;
 
 /** `fix` is null when there is none recent enough to tell how the user is moving. */
 export function chooseHeading(
@@ -20,7 +20,7 @@ export function chooseHeading(
   fix: Fix | null,
   compass: CompassReading | null,
 ): Heading {
-  const thresholdMs = previous.source === 'course' ? KEEP_COURSE_ABOVE_MS : TAKE_COURSE_ABOVE_MS;
+  const thresholdMs = previous.source === 'course' ? KEEP_COURSE_SPEED_MS : TAKE_COURSE_SPEED_MS;
   if (fix && fix.courseDeg !== null && (fix.speedMs ?? 0) > thresholdMs) {
     return { deg: fix.courseDeg, source: 'course' };
   }

@@ -38,5 +38,8 @@ export function isInFuture(t: number, now: number): boolean {
 /** After a misdated fix, or a clock set back, every true fix would look old and be dropped. */
 export function rewindIfAhead(ride: Ride, fix: Fix, now: number): Ride {
   const isAhead = ride.state === 'active' && isInFuture(lastHeardAt(ride), now);
-  return isAhead && isCurrent(fix, now) ? resume(pause(ride, fix.t, 'interrupted'), fix.t) : ride;
+  if (!isAhead || !isCurrent(fix, now)) return ride;
+  // When even the start is in the future, it was the clock that moved, and the time ridden is true.
+  const riddenUntil = fix.t < ride.runningSince ? lastHeardAt(ride) : fix.t;
+  return resume(pause(ride, riddenUntil, 'interrupted'), fix.t);
 }

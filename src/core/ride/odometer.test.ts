@@ -61,6 +61,14 @@ it('takes no top speed from one stray fix that lacks a speed', () => {
   ).toBe(1);
 });
 
+it('believes a receiver that reports no movement through a stray fix', () => {
+  const fixes = [0, 60, 0].map((eastM, second) =>
+    fixAt(at(eastM, 0), second * 1000, { speedMs: 0 }),
+  );
+
+  expect(rideThrough(farAway, fixes).maxSpeedMs).toBe(0);
+});
+
 it('takes the top speed from the receiver', () => {
   const fixes = [fixAt(at(0, 0), 0, { speedMs: 8 }), fixAt(at(14, 0), 1000, { speedMs: 9 })];
 

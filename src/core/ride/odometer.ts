@@ -22,8 +22,8 @@ function hairpinM(counted: AccurateFix, apex: AccurateFix, fix: AccurateFix): nu
 
 /** The receiver's own speed is the better figure, even the one from a fix ago. */
 function travelSpeedMs(counted: AccurateFix, previous: AccurateFix, fix: AccurateFix): number {
-  const reportedMs = fix.speedMs || previous.speedMs || 0;
-  const isBelievable = reportedMs > 0 && reportedMs <= MAX_PLAUSIBLE_SPEED_MS;
+  const reportedMs = fix.speedMs ?? previous.speedMs;
+  const isBelievable = reportedMs !== null && reportedMs <= MAX_PLAUSIBLE_SPEED_MS;
   return isBelievable ? reportedMs : speedBetweenMs(counted, fix);
 }
 

@@ -11,11 +11,11 @@ export function isFresh(fix: Fix, now: number, sampling: Sampling): boolean {
 }
 
 /** From this speed, stopping takes long enough to give a slower fix first. */
-const TOO_FAST_TO_STOP_UNSEEN_MS = 8;
+const NO_SUDDEN_STOP_SPEED_MS = 8;
 
 /** Behind a distance filter, standing still gives no fixes. That silence is not lost GPS. */
 function mayBeStandingStill(fix: Fix, sampling: Sampling): boolean {
-  return sampling.distanceFilterM > 0 && (fix.speedMs ?? 0) < TOO_FAST_TO_STOP_UNSEEN_MS;
+  return sampling.distanceFilterM > 0 && (fix.speedMs ?? 0) < NO_SUDDEN_STOP_SPEED_MS;
 }
 
 export function signalOf(

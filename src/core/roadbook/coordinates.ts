@@ -39,10 +39,16 @@ export function readCoordinates(typed: string, axis: Axis): Result<Partial<Posit
   if (angle) return toDegrees(angle, axis);
 
   const [pair, rival] = readPairs(text);
-  // Halves in two notations are more likely one angle with a slip in it.
-  if (rival || pair?.[0].parts.length !== pair?.[1].parts.length)
+  if (!pair) return unreadable;
+  if (rival || mayBeOneAngle(pair)) {
     return refuse('It is not clear where the latitude ends. Write both halves the same way.');
-  return pair ? toPosition(pair) : unreadable;
+  }
+  return toPosition(pair);
+}
+
+/** Unlettered halves in two notations are more likely one angle with a slip in it. */
+function mayBeOneAngle([first, second]: [Angle, Angle]): boolean {
+  return first.parts.length !== second.parts.length && !(first.letter && second.letter);
 }
 
 /** One spelling of each sign, and one space after each part. Phones curl quotes as people type. */

@@ -70,13 +70,14 @@ function coverLeg(from: Position, to: Position, marginM: number, z: number): Str
 
 /** A column's strips with `added` merged into those that it overlaps. */
 function joined(column: Strip[], added: Strip): Strip[] {
-  const result = [added];
+  const merged = { z: added.z, x: added.x, fromY: added.fromY, toY: added.toY };
+  const result = [merged];
   for (const other of column) {
     if (other.toY < added.fromY || other.fromY > added.toY) {
       result.push(other);
     } else {
-      added.fromY = Math.min(added.fromY, other.fromY);
-      added.toY = Math.max(added.toY, other.toY);
+      merged.fromY = Math.min(merged.fromY, other.fromY);
+      merged.toY = Math.max(merged.toY, other.toY);
     }
   }
   return result;

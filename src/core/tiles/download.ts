@@ -11,8 +11,8 @@ import type { Tile } from './tile';
 const REQUESTS_AT_ONCE = 4;
 const REPORT_EVERY_MS = 500;
 
-/** The lowest zooms come first, and a working server has those for everywhere. */
-const ABSENT_TILES_TO_GIVE_UP = 50;
+/** With more than this missing, a pack must not pass for ready. */
+const MAX_ABSENT_SHARE = 0.5;
 
 interface Ports {
   tileSource: TileSource;
@@ -89,9 +89,9 @@ export async function downloadTiles(
     const response = await tileClient.get(url, requests.signal);
     if (isAbsent(response)) {
       outcome.absentCount += 1;
-      const isHopeless = outcome.absentCount >= Math.min(total, ABSENT_TILES_TO_GIVE_UP);
-      if (outcome.storedCount === 0 && isHopeless)
-        throw new Error('The map server has no tiles for this area.');
+      if (outcome.absentCount > total * MAX_ABSENT_SHARE) {
+        throw new Error('The map server lacks most of these tiles. Less detail may work.');
+      }
     } else {
       const failure = failureOf(response, clock.now());
       if (failure) return fail(failure);

@@ -51,6 +51,7 @@ export function packStatusText(pack: Pack, roadbook: Roadbook): string {
     case 'failed':
       return `Stopped at ${soFar}`;
     case 'ready':
-      return isOutdated(pack, roadbook) ? `The route has changed · ${size}` : `Ready · ${size}`;
+      if (isOutdated(pack, roadbook)) return `The route has changed · ${size}`;
+      return pack.failure ? `Ready, with gaps · ${size}` : `Ready · ${size}`;
   }
 }

@@ -6,7 +6,7 @@ import type { Action } from '@state/useAction';
 import { useRiddenRoadbookId } from '@state/useRiddenRoadbookId';
 import type { RowAction } from '@ui/ActionRow';
 import { Menu } from '@ui/Menu';
-import { ConfirmDelete, RideUnderWay } from '@ui/RoadbookSheets';
+import { ConfirmDelete } from '@ui/RoadbookSheets';
 import { RoundButton } from '@ui/RoundButton';
 import { useSheet } from '@ui/useSheet';
 
@@ -19,7 +19,6 @@ export function RoadbookActions({ roadbook, action }: { roadbook: Roadbook; acti
   const exporting = useExport(id, action);
   const menu = useSheet();
   const deletion = useSheet();
-  const refusal = useSheet();
 
   const remove = () =>
     action.run('The roadbook was not deleted.', async () => {
@@ -39,7 +38,7 @@ export function RoadbookActions({ roadbook, action }: { roadbook: Roadbook; acti
       icon: 'trash-can-outline',
       label: 'Delete roadbook',
       destructive: true,
-      onPress: isRidden ? refusal.open : deletion.open,
+      onPress: deletion.open,
     },
   ];
 
@@ -53,11 +52,12 @@ export function RoadbookActions({ roadbook, action }: { roadbook: Roadbook; acti
       <RoundButton icon="dots-vertical" label="More actions" onPress={menu.open} />
       <Menu {...menu.props} title={name} actions={actions} />
       {exporting.receipt}
-      <ConfirmDelete {...deletion.props} name={name} onConfirm={remove} />
-      <RideUnderWay
-        {...refusal.props}
-        refused="delete its roadbook"
-        onConfirm={() => router.push('/ride')}
+      <ConfirmDelete
+        {...deletion.props}
+        name={name}
+        isRidden={isRidden}
+        onDelete={remove}
+        onGoToRide={() => router.push('/ride')}
       />
     </>
   );

@@ -52,7 +52,7 @@ export function StartRide({ roadbookId, action }: { roadbookId: string; action: 
           onPress={ways.open}
         />
       )}
-      <RideUnderWay {...refusal.props} refused="start another" onConfirm={goToRide} />
+      <RideUnderWay {...refusal.props} refused="start another" onGoToRide={goToRide} />
       <Sheet {...ways.props} title="Ways to start">
         <ScrollView contentContainerStyle={pagePadding}>
           <Toggle

@@ -22,10 +22,11 @@ export function EditorScreen() {
   const stored = useStored(useApp().drafts.readSource, id);
   const isRidden = useRiddenRoadbookId() === id;
 
+  const header = <Header title="Edit" onBack={router.back} />;
   if (isRidden) {
     return (
       <Screen>
-        <Header title="Edit" onBack={router.back} />
+        {header}
         <Message title="A ride is under way" detail="Stop it before you edit its roadbook.">
           <Button kind="filled" label="Go to ride" onPress={() => router.replace('/ride')} />
         </Message>
@@ -34,7 +35,9 @@ export function EditorScreen() {
   }
   return (
     <Screen>
-      <Loaded data={stored}>{(source) => <OpenEditor source={source} mode={mode} />}</Loaded>
+      <Loaded data={stored} headerMeanwhile={header}>
+        {(source) => <OpenEditor source={source} mode={mode} />}
+      </Loaded>
     </Screen>
   );
 }

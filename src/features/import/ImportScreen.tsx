@@ -5,6 +5,7 @@ import { useAction } from '@state/useAction';
 import { LinkCard } from '@ui/ActionRow';
 import { Button } from '@ui/Button';
 import { Message, Waiting } from '@ui/Message';
+import { Notice } from '@ui/Notice';
 import { Header, Screen } from '@ui/Screen';
 import { Text } from '@ui/Text';
 
@@ -41,6 +42,7 @@ function ImportStage() {
           onPress={() => read(file)}
         />
       ))}
+      {picking.error && <Notice tone="danger" text={picking.error} />}
       <Button
         kind="filled"
         icon="folder-open-outline"

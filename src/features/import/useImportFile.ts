@@ -33,7 +33,11 @@ export function useImportFile() {
   async function read(file: IncomingFile): Promise<void> {
     setStage({ name: 'reading', fileName: file.name });
     await letScreenDraw();
-    const result = await previewImport(file, units).finally(file.release);
+    const result = await previewImport(file, units).catch((error: unknown) =>
+      unreadable(causeOf(error)),
+    );
+    // A copy that stays behind is no reason to refuse the file.
+    await Promise.allSettled([file.release?.()]);
     setStage(
       result.ok
         ? { name: 'preview', preview: result.value }
@@ -65,7 +69,7 @@ export function useImportFile() {
   return {
     stage,
     transferred,
-    read: (file: IncomingFile) => read(file).catch(fail),
-    pick: () => pick().catch(fail),
+    read,
+    pick,
   };
 }

@@ -42,10 +42,7 @@ export function Offer(props: Props) {
 
 function RouteOffer({ roadbookId, pack, route, isAlone, action }: Props & { route: Route }) {
   const { packs, services } = useApp();
-  const [choice, setChoice] = useState(() => {
-    const offer = firstOffer(linesOf(route));
-    return { ...offer, maxZoom: pack?.maxZoom ?? offer.maxZoom };
-  });
+  const [choice, setChoice] = useState<PackChoice>(() => pack ?? firstOffer(linesOf(route)));
   const [showsChoices, setShowsChoices] = useState(isAlone);
   const { size, refusal } = useMemo(() => {
     const freeBytes = services.tileStore.freeBytes();
@@ -77,7 +74,7 @@ function RouteOffer({ roadbookId, pack, route, isAlone, action }: Props & { rout
       )}
       {size && (
         <Text variant="strong" aria-live="polite">
-          {`${countText(size.tileCount, 'tile')} · about ${bytesText(size.bytes)}`}
+          {`${countText(size.tileCount, 'tile')}${pack ? ' in all' : ''} · about ${bytesText(size.bytes)}`}
         </Text>
       )}
       {refusal && <Notice tone="caution" text={`${refusal} Choose less cover or less detail.`} />}

@@ -33,7 +33,7 @@ export function PackCard({ roadbook, isAlone = false }: Props) {
           </Text>
         </Column>
       </Row>
-      {pack && <PackProgress pack={pack} roadbook={roadbook} action={action} />}
+      {pack && <PackProgress pack={pack} roadbook={roadbook} isAlone={isAlone} action={action} />}
       {needsTiles && tileSource && (
         <Offer roadbookId={roadbook.id} pack={pack} isAlone={isAlone} action={action} />
       )}

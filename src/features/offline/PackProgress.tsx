@@ -14,10 +14,11 @@ import { useSheet } from '@ui/useSheet';
 interface Props {
   pack: Pack;
   roadbook: Roadbook;
+  isAlone: boolean;
   action: Action;
 }
 
-export function PackProgress({ pack, roadbook, action }: Props) {
+export function PackProgress({ pack, roadbook, isAlone, action }: Props) {
   const { packs } = useApp();
   const deletion = useSheet();
   const isBusy = isDownloading(pack);
@@ -47,8 +48,14 @@ export function PackProgress({ pack, roadbook, action }: Props) {
           label={isBusy ? 'Cancel' : 'Delete'}
           onPress={isBusy ? cancel : deletion.open}
         />
-        {pack.state === 'failed' && isCurrent && (
-          <Button fill kind="filled" size="target" label="Retry" onPress={retry} />
+        {pack.failure && isCurrent && (
+          <Button
+            fill
+            kind={isAlone ? 'filled' : 'outlined'}
+            size="target"
+            label="Retry"
+            onPress={retry}
+          />
         )}
       </Row>
       <Confirm

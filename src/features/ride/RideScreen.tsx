@@ -5,7 +5,7 @@ import type { Ride } from '@core/ride/ride';
 import { useApp, useLiveRide } from '@state/context';
 import { useStored } from '@state/useStored';
 import { Loaded } from '@ui/Message';
-import { Screen } from '@ui/Screen';
+import { Header, Screen } from '@ui/Screen';
 
 import { Cockpit } from './Cockpit';
 
@@ -25,5 +25,9 @@ export function RideScreen() {
 
 function LoadedRide({ ride }: { ride: Ride }) {
   const stored = useStored(useApp().library.readRoute, ride.roadbookId);
-  return <Loaded data={stored}>{(route) => <Cockpit ride={ride} route={route} />}</Loaded>;
+  return (
+    <Loaded data={stored} headerMeanwhile={<Header title="Ride" onBack={router.back} />}>
+      {(route) => <Cockpit ride={ride} route={route} />}
+    </Loaded>
+  );
 }

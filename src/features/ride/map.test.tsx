@@ -39,7 +39,7 @@ it('sends everything again to a page that has restarted', async () => {
     'look',
     'route',
     'track',
-    'fit',
+    'open',
     'progress',
     'position',
     'follow',

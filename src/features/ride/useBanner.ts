@@ -31,8 +31,15 @@ export function useBanner({ instruments, access, now, action }: Situation): Bann
   const signal = signalBanner(ride, fix, now, settings);
 
   function failureBanner(): BannerContent | null {
-    const detail = action.error ?? saveFailure;
-    return detail ? { icon: 'alert-circle-outline', title: 'Could not save', detail } : null;
+    const failure = { icon: 'alert-circle-outline', title: 'Could not save' } as const;
+    if (action.error) {
+      return {
+        ...failure,
+        detail: action.error,
+        button: { label: 'OK', onPress: action.clearError },
+      };
+    }
+    return saveFailure ? { ...failure, detail: saveFailure } : null;
   }
 
   function missedBanner(): BannerContent | null {

@@ -10,7 +10,7 @@ import { useRiddenRoadbookId } from '@state/useRiddenRoadbookId';
 import { Icon } from '@ui/Icon';
 import { Card, Column } from '@ui/layout';
 import { Notice } from '@ui/Notice';
-import { ConfirmDelete, RideUnderWay } from '@ui/RoadbookSheets';
+import { ConfirmDelete } from '@ui/RoadbookSheets';
 import { RouteSketch } from '@ui/RouteSketch';
 import { Text } from '@ui/Text';
 import { useColors } from '@ui/theme/Theme';
@@ -74,15 +74,13 @@ export function RoadbookCard({ roadbook }: { roadbook: Roadbook }) {
         </Swipeable>
       </Card>
       {action.error && <Notice tone="danger" text={action.error} />}
-      {isRidden ? (
-        <RideUnderWay
-          {...deletion.props}
-          refused="delete its roadbook"
-          onConfirm={() => router.push('/ride')}
-        />
-      ) : (
-        <ConfirmDelete {...deletion.props} name={name} onConfirm={remove} />
-      )}
+      <ConfirmDelete
+        {...deletion.props}
+        name={name}
+        isRidden={isRidden}
+        onDelete={remove}
+        onGoToRide={() => router.push('/ride')}
+      />
     </Column>
   );
 }

@@ -79,6 +79,8 @@ function receive(message: ToPage): void {
     case 'follow':
       return camera.follow(message.isOn);
     case 'fit':
+      return camera.fit();
+    case 'open':
       camera.fit();
       return tiles.start();
     case 'zoom':

@@ -89,14 +89,14 @@ describe('a tile that the server lacks', () => {
     });
   });
 
-  it('fails the pack when the server has no others', async () => {
-    const { app, phone, roadbookId } = await install({ roadbooks: [riverWalk] });
-    jest.spyOn(phone.services.tileClient, 'get').mockResolvedValue(notFound);
+  it('fails the pack when most are like it', async () => {
+    const { pack, requests } = await startDownload();
+    await pass(1000);
 
-    await app.packs.download(roadbookId, choice);
+    requests.mockResolvedValue(notFound);
     await pass();
 
-    expect(packsOf(app)[0].state).toBe('failed');
+    expect(pack().state).toBe('failed');
   });
 });
 

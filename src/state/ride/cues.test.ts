@@ -38,6 +38,12 @@ it('cues a missed waypoint once', async () => {
   expect(await cuesAlong([at(-300, 70), at(600, 70)])).toEqual(['Missed 1 · Gate']);
 });
 
+it('names the finish, and not the waypoint that was missed before it', async () => {
+  const cues = await cuesAlong([gate, at(930, 70), mill]);
+
+  expect(cues.at(-1)).toBe('Mill reached · roadbook complete');
+});
+
 it('cues leaving the track, and coming back to it', async () => {
   const roadbooks = [{ ...riverWalk, track: [[at(-2000, 0), gate]] }];
 

@@ -56,10 +56,11 @@ export function createEngine(context: RideContext, store: RideStore) {
     reportFailure: recorder.reportFailure,
     markCaughtUp: recorder.markCaughtUp,
 
-    /** For a command after which the ride takes no more fixes: those on their way go first. */
+    /** For a command after which the ride takes no more fixes: those held or unsaved go first. */
     async closingCommand(update: Command): Promise<void> {
       const at = clock.now();
       await holdBack.released();
+      await recorder.record([]);
       await command(update, at);
     },
 

@@ -63,7 +63,6 @@ export function createLifecycle(context: RideContext, store: RideStore, engine: 
       hasLaunched = true;
       if (ride?.state === 'active') void checkForInterruption();
       else engine.markCaughtUp();
-      await access.refresh();
       followChanges();
     }
     if (!visibility.isInBackground()) await returnToApp().catch(engine.reportFailure);

@@ -48,6 +48,36 @@ it('carries on after a fix that is dated in the future', async () => {
   expect((await storedRide(phone)).reachedSeqs).toEqual([0]);
 });
 
+it('keeps the time ridden when the clock is set back', async () => {
+  const { phone } = await startRide();
+  for (const minutes of [0, 5, -60]) {
+    phone.clock.skip(minutes * 60_000);
+    await phone.location.toTask([fixAt(at(-100, 0), phone.clock.now())]);
+  }
+
+  expect((await storedRide(phone)).bankedMs).toBe(5 * 60_000);
+});
+
+it('stores nothing of a fix whose transaction fails', async () => {
+  const { phone } = await startRide();
+  phone.sqlite.failOn(/COMMIT/);
+
+  await phone.location.toTask([fixAt(at(0, 0), phone.clock.now())]);
+
+  expect([phone.sqlite.count('rideFixes'), (await storedRide(phone)).reachedSeqs]).toEqual([0, []]);
+});
+
+it('stores the fixes of a failed write before the ride stops', async () => {
+  const { app, phone } = await startRide();
+  phone.sqlite.failOn(/COMMIT/);
+  await phone.location.toTask([fixAt(at(0, 0), phone.clock.now())]);
+
+  phone.sqlite.failOn(null);
+  await app.ride.stop();
+
+  expect((await storedRide(phone)).reachedSeqs).toEqual([0]);
+});
+
 it('stores the fixes of a failed write with the next batch', async () => {
   const { phone } = await startRide();
   const startAt = phone.clock.now();

@@ -41,10 +41,16 @@ export function createRideSession(context: RideContext) {
       await engine.command(resume);
     },
 
+    confirmReached(seq: number): Promise<void> {
+      const isLast = seq + 1 === store.getState().ride?.waypointTotal;
+      const run = isLast ? engine.closingCommand : engine.command;
+      return run((ride, now) => reach(ride, seq, now));
+    },
+
     pause: () => engine.closingCommand((ride, now) => pause(ride, now, 'user')),
     stop: () => engine.closingCommand(finish),
     chooseWaypoint: (seq: number) => engine.command((ride) => chooseWaypoint(ride, seq)),
-    confirmReached: (seq: number) => engine.command((ride, now) => reach(ride, seq, now)),
+
     acknowledgePause: () => store.setState({ wasPausedInBackground: false }),
   };
 }
