@@ -9,10 +9,8 @@ import { openShippedPage } from './shippedPage';
 // As an iPhone's WebView names itself: without "Safari", which Leaflet looks for.
 test.use({ hasTouch: true, userAgent: 'Mozilla/5.0 (iPhone) AppleWebKit/605.1.15 Waybead/1.0.0' });
 
-/** A lone waypoint is shown in the middle, at zoom 16. */
-const MIDDLE = { x: 195, y: 422 };
+/** A lone waypoint is shown at zoom 16. */
 const METRES_PER_POINT = 1.642;
-const eastOfMiddle = (points) => ({ ...MIDDLE, x: MIDDLE.x + points });
 
 async function edit(page, waypoints) {
   const map = await openShippedPage(page, test.info().outputDir);
@@ -20,21 +18,23 @@ async function edit(page, waypoints) {
   return map;
 }
 
-/** Puts a finger down on the first point, holds it, and moves it through the rest. */
+/** Puts a finger down, holds it, and moves it on. Each spot is so many points east of the bead. */
 async function touch(page, holdMs, [first, ...rest]) {
+  const { x, y, width, height } = await page.locator('.bead').boundingBox();
+  const spot = (east) => ({ x: x + width / 2 + east, y: y + height / 2 });
   const session = await page.context().newCDPSession(page);
   const send = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await send('touchStart', [first]);
+  await send('touchStart', [spot(first)]);
   await page.waitForTimeout(holdMs);
-  for (const point of rest) await send('touchMove', [point]);
+  for (const east of rest) await send('touchMove', [spot(east)]);
   await send('touchEnd', []);
 }
 
 test('a long-press reports its position, once', async ({ page }) => {
   const map = await edit(page, [gate]);
 
-  await touch(page, 1200, [eastOfMiddle(100)]);
+  await touch(page, 1200, [100]);
 
   await expect.poll(() => map.heard('longPress')).toHaveLength(1);
   expect(distanceM(map.heard('longPress')[0].position, at(100 * METRES_PER_POINT, 0))).toBeLessThan(
@@ -45,7 +45,7 @@ test('a long-press reports its position, once', async ({ page }) => {
 test('a long-press beyond 180° reports a longitude within range', async ({ page }) => {
   const map = await edit(page, [{ ...gate, lon: 179.9999 }]);
 
-  await touch(page, 1200, [eastOfMiddle(100)]);
+  await touch(page, 1200, [100]);
 
   await expect.poll(() => map.heard('longPress')[0]?.position.lon).toBeCloseTo(-179.998, 3);
 });
@@ -53,7 +53,7 @@ test('a long-press beyond 180° reports a longitude within range', async ({ page
 test('a pan is no long-press', async ({ page }) => {
   const map = await edit(page, [gate]);
 
-  await touch(page, 0, [60, 90, 120].map(eastOfMiddle));
+  await touch(page, 0, [60, 90, 120]);
 
   await expect.poll(() => map.heard('grabbed')).toHaveLength(1);
   expect(map.heard('longPress')).toEqual([]);
@@ -70,7 +70,7 @@ test('a tap on a bead reports which', async ({ page }) => {
 test('dragging a bead reports where it was dropped', async ({ page }) => {
   const map = await edit(page, [gate]);
 
-  await touch(page, 0, [0, 40, 80].map(eastOfMiddle));
+  await touch(page, 0, [0, 40, 80]);
 
   await expect.poll(() => map.heard('beadDragged')).toHaveLength(1);
   expect(
@@ -81,7 +81,7 @@ test('dragging a bead reports where it was dropped', async ({ page }) => {
 test('holding a bead before dragging it drops no other', async ({ page }) => {
   const map = await edit(page, [gate]);
 
-  await touch(page, 1200, [0, 40, 80].map(eastOfMiddle));
+  await touch(page, 1200, [0, 40, 80]);
 
   await expect.poll(() => map.heard('beadDragged')).toHaveLength(1);
   expect(map.heard('longPress')).toEqual([]);

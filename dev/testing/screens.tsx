@@ -70,7 +70,10 @@ export async function killAndReopen(phone: NodePhone): Promise<void> {
 }
 
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
-  await userEvent.press(screen.getByRole(role, { name }));
+  const control = screen.getByRole(role, { name });
+  // Some controls wait out a double tap, which takes less time than reading them does.
+  if (control.props.accessibilityState?.disabled) await wait(500);
+  await userEvent.press(control);
   await act(async () => finishClosingModals());
   await wait();
 }

@@ -7,6 +7,7 @@ import type { Tone } from './theme/palettes';
 import { useColors } from './theme/Theme';
 import { radius, space, touch } from './theme/tokens';
 import { Touchable } from './Touchable';
+import { useIsGuarding } from './useIsGuarding';
 
 const KINDS = {
   filled: { surface: 'action', edge: 'action', ink: 'onFill' },
@@ -25,17 +26,20 @@ interface Props {
   busy?: boolean;
   /** Shares a row's width with its neighbours. */
   fill?: boolean;
+  /** For what cannot be undone: a double tap is ignored as the button appears, or this changes. */
+  guardKey?: string | number;
 }
 
 export function Button(props: Props) {
   const { label, onPress, kind = 'outlined', size = 'main', icon, disabled, busy, fill } = props;
   const colors = useColors();
+  const isGuarding = useIsGuarding(props.guardKey);
   const { surface, edge, ink } = KINDS[disabled ? 'disabled' : kind];
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      disabled={disabled || busy}
+      disabled={disabled || busy || isGuarding}
       style={[
         styles.pill,
         { backgroundColor: colors[surface], borderColor: colors[edge] },

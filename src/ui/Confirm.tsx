@@ -36,6 +36,7 @@ export function Confirm(props: Props) {
             fill
             kind={destructive ? 'danger' : 'filled'}
             label={confirmLabel}
+            guardKey={destructive ? title : undefined}
             onPress={() => closeThen(onConfirm)}
           />
         </Row>

@@ -13,7 +13,10 @@ interface Props {
 export function RouteReadings({ waypointCount, distanceM, units }: Props) {
   return (
     <ReadingRow>
-      <Reading label="Waypoints" measure={{ value: numberText(waypointCount), unit: '' }} />
+      <Reading
+        label={waypointCount === 1 ? 'Waypoint' : 'Waypoints'}
+        measure={{ value: numberText(waypointCount), unit: '' }}
+      />
       <Reading label="Distance" measure={distanceMeasure(distanceM, units)} />
     </ReadingRow>
   );

@@ -5,6 +5,8 @@ import { Text } from './Text';
 
 /** A waypoint's description and comments, in full. */
 export function WaypointNotes({ place: { description, comments } }: { place: Place }) {
+  if (description === '' && comments === '')
+    return <Text tone="textSoft">No notes for this waypoint.</Text>;
   return (
     <>
       {description !== '' && <Text>{description}</Text>}

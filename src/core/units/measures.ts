@@ -23,7 +23,7 @@ function whole(value: number, unit: string): Measure {
 }
 
 function decimal(value: number, places: number, unit: string): Measure {
-  return { value: value.toFixed(places), unit };
+  return value >= 1000 ? whole(value, unit) : { value: value.toFixed(places), unit };
 }
 
 export function distanceMeasure(metres: number | null, units: Units): Measure {
@@ -62,6 +62,7 @@ export function durationMeasure(ms: number | null): Measure {
   if (ms === null) return UNKNOWN;
   const seconds = Math.round(ms / 1000);
   const minutes = Math.floor(seconds / 60);
+  if (minutes >= 100 * 60) return whole(minutes / 60, 'h');
   const sixtieths = (count: number) => String(count % 60).padStart(2, '0');
   return minutes < 60
     ? { value: `${minutes}:${sixtieths(seconds)}`, unit: 'min' }

@@ -5,6 +5,7 @@ it.each([
   [30, 'metric', '30 m'],
   [999.6, 'metric', '1.0 km'],
   [62_606, 'metric', '62.6 km'],
+  [6_141_677, 'metric', '6142 km'],
   [160, 'imperial', '525 ft'],
   [161, 'imperial', '0.10 mi'],
   [48_280, 'imperial', '30.0 mi'],

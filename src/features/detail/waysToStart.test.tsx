@@ -38,6 +38,14 @@ describe('"I confirm each point"', () => {
     expect(screen.getByText('1/3 · Gate')).toBeVisible();
   });
 
+  it('does not let a double tap confirm the next point too', async () => {
+    await startWith('I confirm each point');
+
+    await press('Reached');
+
+    expect(screen.getByRole('button', { name: 'Reached' })).toBeDisabled();
+  });
+
   it('finishes when the last point is confirmed', async () => {
     await startWith('I confirm each point');
 

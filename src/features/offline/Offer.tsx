@@ -77,7 +77,12 @@ function RouteOffer({ roadbookId, pack, route, isAlone, action }: Props & { rout
           {`${countText(size.tileCount, 'tile')}${pack ? ' in all' : ''} · about ${bytesText(size.bytes)}`}
         </Text>
       )}
-      {refusal && <Notice tone="caution" text={`${refusal} Choose less cover or less detail.`} />}
+      {refusal && (
+        <Notice
+          tone="caution"
+          text={`${refusal} Choose less ${choice.shape === 'box' ? 'cover or less detail' : 'detail'}.`}
+        />
+      )}
       <Row gap="m">
         {!showsChoices && (
           <Button fill size="target" label="Options" onPress={() => setShowsChoices(true)} />

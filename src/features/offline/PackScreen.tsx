@@ -21,7 +21,7 @@ export function PackScreen() {
           <ScrollView contentContainerStyle={pagePadding}>
             <PackCard roadbook={roadbook} isAlone />
             <Text variant="caption" tone="textSoft">
-              A download carries on while you use other screens, but needs Waybead to stay open. The
+              Downloads carry on while you use other screens, as long as Waybead stays open. The
               arrow and the measures work without any map.
             </Text>
           </ScrollView>

@@ -53,14 +53,16 @@ export function Cockpit({ ride, route }: { ride: Ride; route: Route }) {
   useEffect(() => (isLive ? keepAwake() : undefined), [isLive, keepAwake]);
 
   const fix = useLiveRide((live) => live.latestFix);
-  const freshFix = fix && isFresh(fix, now, samplingFor(settings)) ? fix : null;
-  const needsCompass = isLive && access.foreground === 'granted' && module !== 'measures';
+  const freshFix =
+    fix && ride.state === 'active' && isFresh(fix, now, samplingFor(settings)) ? fix : null;
+  const isCompassOn = isLive && access.foreground === 'granted' && module !== 'measures';
   const instruments: Instruments = {
     ride,
     guidance: guidanceFor(ride, route.waypoints, fix),
     fix,
     freshFix,
-    heading: useHeading(freshFix, needsCompass),
+    heading: useHeading(freshFix, isCompassOn),
+    isCompassOn,
     units: settings.units,
     isShort,
   };

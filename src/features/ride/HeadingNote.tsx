@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { Text } from '@ui/Text';
 
-import type { HeadingStore } from './useHeading';
+import type { Instruments } from './instruments';
 
 const NOTES = {
   course: 'Up is your direction of travel',
@@ -12,7 +12,10 @@ const NOTES = {
 };
 
 /** Says what the top of the dial means. */
-export function HeadingNote({ heading }: { heading: HeadingStore }) {
+export function HeadingNote({
+  heading,
+  isCompassOn,
+}: Pick<Instruments, 'heading' | 'isCompassOn'>) {
   const source = useStore(heading, (current) => current.source);
   const isSure = source === 'course' || source === 'compass';
   return (
@@ -22,7 +25,7 @@ export function HeadingNote({ heading }: { heading: HeadingStore }) {
       centred
       capped
     >
-      {NOTES[source]}
+      {source === 'none' && !isCompassOn ? 'North is up' : NOTES[source]}
     </Text>
   );
 }

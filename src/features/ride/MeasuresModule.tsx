@@ -30,7 +30,9 @@ export function MeasuresModule({ ride, guidance, freshFix, units, isShort }: Ins
       </ReadingRow>
       <Rule />
       <ReadingRow fill>
-        <Reading size={size} label="Done" measure={distanceMeasure(ride.distanceDoneM, units)} />
+        <Reading size={size} label="Done" measure={distanceMeasure(ride.distanceDoneM, units)}>
+          <Column style={styles.bar} />
+        </Reading>
         <Reading size={size} label="Of total" measure={shareMeasure(guidance.shareDone)}>
           <Column style={styles.bar}>
             <Bar share={guidance.shareDone ?? 0} />
@@ -47,11 +49,14 @@ export function MeasuresModule({ ride, guidance, freshFix, units, isShort }: Ins
         <Reading
           size="title"
           label="Time to waypoint"
-          measure={durationMeasure(guidance.toWaypointMs)}
+          measure={durationMeasure(freshFix && guidance.toWaypointMs)}
         />
       </ReadingRow>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ bar: { marginHorizontal: space.gutter, marginTop: space.xs } });
+const styles = StyleSheet.create({
+  // Both cells of the row leave room for it, so that their figures line up.
+  bar: { height: space.m, marginHorizontal: space.gutter, marginTop: space.xs },
+});

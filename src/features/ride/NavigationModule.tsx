@@ -14,7 +14,14 @@ function trueDirection(deg: number | null) {
   return { value: directionText(deg), unit: deg === null ? '' : 'true' };
 }
 
-export function NavigationModule({ guidance, freshFix, heading, units, isShort }: Instruments) {
+export function NavigationModule({
+  guidance,
+  freshFix,
+  heading,
+  isCompassOn,
+  units,
+  isShort,
+}: Instruments) {
   const size = isShort ? 'title' : 'reading';
   // At rest the receiver's course is noise.
   const courseDeg = freshFix && reportsMovement(freshFix) ? freshFix.courseDeg : null;
@@ -30,7 +37,7 @@ export function NavigationModule({ guidance, freshFix, heading, units, isShort }
           </Pointer>
         )}
       </Dial>
-      <HeadingNote heading={heading} />
+      <HeadingNote heading={heading} isCompassOn={isCompassOn} />
       <Reading
         size="hero"
         label="To waypoint"

@@ -16,7 +16,14 @@ import { HeadingNote } from './HeadingNote';
 import type { Instruments } from './instruments';
 import type { HeadingStore } from './useHeading';
 
-export function OrientationModule({ guidance, fix, heading, units, isShort }: Instruments) {
+export function OrientationModule({
+  guidance,
+  fix,
+  heading,
+  isCompassOn,
+  units,
+  isShort,
+}: Instruments) {
   const { waypoint, bearingDeg, toWaypointM, nextTurnDeg } = guidance;
   const position = fix ? { value: positionText(fix), unit: '' } : UNKNOWN;
   const accuracy = { value: accuracyText(fix?.accuracyM ?? null, units), unit: '' };
@@ -37,7 +44,7 @@ export function OrientationModule({ guidance, fix, heading, units, isShort }: In
       {isShort ? (
         <Row>
           <Column style={styles.smallArrow}>{arrow}</Column>
-          <Column fill>
+          <Column fill gap="s">
             {turn}
             {distance}
           </Column>
@@ -51,7 +58,7 @@ export function OrientationModule({ guidance, fix, heading, units, isShort }: In
           </ReadingRow>
         </Column>
       )}
-      <HeadingNote heading={heading} />
+      <HeadingNote heading={heading} isCompassOn={isCompassOn} />
       <Card flush fill>
         <ScrollView key={waypoint.seq} contentContainerStyle={styles.notes} persistentScrollbar>
           <Row gap="s" style={styles.heading}>

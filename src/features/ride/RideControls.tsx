@@ -55,7 +55,14 @@ export function RideControls({ ride, action }: { ride: Ride; action: Action }) {
       {ride.confirmsEachPoint && ride.state === 'active' ? (
         <>
           <RoundButton kind="outlined" size="ride" {...pausing} />
-          <Button fill kind="filled" size="ride" label="Reached" onPress={confirm} />
+          <Button
+            fill
+            kind="filled"
+            size="ride"
+            label="Reached"
+            guardKey={ride.activeWaypointSeq}
+            onPress={confirm}
+          />
         </>
       ) : (
         <Button fill kind="filled" size="ride" {...pausing} />

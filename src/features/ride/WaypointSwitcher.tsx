@@ -21,6 +21,9 @@ const ROWS_ABOVE_ACTIVE = 3;
 /** A list that may fit on the screen must start at its top, or the first rows stay blank. */
 const ROWS_THAT_MAY_FIT = 12;
 
+/** More letters than fit on one line between the two buttons. */
+const LONG_TITLE = 16;
+
 interface Props {
   ride: Ride;
   waypoints: Waypoint[];
@@ -72,12 +75,10 @@ export function WaypointSwitcher({ ride, waypoints, action }: Props) {
         contentStyle={styles.currentContent}
       >
         <Text
-          variant="title"
+          variant={title.length > LONG_TITLE ? 'strong' : 'title'}
           centred
           capped
           numberOfLines={2}
-          adjustsFontSizeToFit
-          minimumFontScale={0.7}
         >
           {title}
         </Text>

@@ -23,7 +23,7 @@ export function pauseBanner({ state, pauseReason }: Ride): BannerContent | null 
 
 export function whyNotInBackground(settings: Settings, access: LocationAccess): string {
   if (!settings.backgroundNav) return 'Background navigation is off in Settings.';
-  if (access.background !== 'granted') return 'Location is not allowed “always”. See Settings.';
+  if (access.background !== 'granted') return 'Allow location “always” in the phone’s settings.';
   return 'The phone would not run GPS in the background.';
 }
 

@@ -72,6 +72,14 @@ describe('Stop', () => {
     expect(screen.getByText('Stop this ride?')).toBeVisible();
   });
 
+  it('is not confirmed by the second tap of a double tap', async () => {
+    await openRide();
+
+    await press('Stop');
+
+    expect(screen.getByRole('button', { name: 'Stop ride' })).toBeDisabled();
+  });
+
   it('ends the ride when held', async () => {
     await openRide();
 

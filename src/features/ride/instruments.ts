@@ -14,6 +14,7 @@ export interface Instruments {
   /** The same, while it is recent enough to tell the speed and the course. */
   freshFix: Fix | null;
   heading: HeadingStore;
+  isCompassOn: boolean;
   units: Units;
   /** The phone has no height to spare, so the lesser figures are drawn smaller. */
   isShort: boolean;

@@ -121,6 +121,14 @@ describe('Measures', () => {
     expect(['To waypoint', 'Speed'].map(reading)).toEqual(['0.405 NM', '9.7 kn']);
   });
 
+  it('shows no speed or time while the ride is paused', async () => {
+    await onTheWay('Measures');
+
+    await press('Pause');
+
+    expect(['Speed', 'Time to waypoint'].map(reading)).toEqual(['— km/h', '—']);
+  });
+
   it('runs no compass', async () => {
     const phone = await onTheWay('Measures');
 

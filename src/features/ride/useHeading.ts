@@ -20,20 +20,20 @@ function createHeadingTracker() {
 }
 
 /** A store and not React state, so that a compass tick does not render the screen again. */
-export function useHeading(freshFix: Fix | null, needsCompass: boolean): HeadingStore {
+export function useHeading(freshFix: Fix | null, isCompassOn: boolean): HeadingStore {
   const { compass } = useApp().services;
   const [{ store, update }] = useState(createHeadingTracker);
 
   useEffect(() => update({ fix: freshFix }), [update, freshFix]);
 
   useEffect(() => {
-    if (!needsCompass) return;
+    if (!isCompassOn) return;
     const stop = compass.watch((reading) => update({ compass: reading }));
     return () => {
       stop();
       update({ compass: null });
     };
-  }, [update, compass, needsCompass]);
+  }, [update, compass, isCompassOn]);
 
   return store;
 }

@@ -37,6 +37,19 @@ it('counts only what was reached when the ride is stopped early', async () => {
   expect(reading('Waypoints reached')).toBe('1 / 3');
 });
 
+it('waits for an open editor to close', async () => {
+  const phone = await openRide();
+  await press('Ride menu');
+  await press(/^Roadbooks/);
+  await press('Add a roadbook');
+  await press(/^New automatic/);
+  for (const waypoint of [gate, ford, mill]) await moveTo(phone, waypoint);
+
+  await press('Close');
+
+  expect(screen.getByText('Roadbook complete')).toBeVisible();
+});
+
 it('keeps the ride on Save', async () => {
   const phone = await rideToTheEnd();
 

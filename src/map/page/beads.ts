@@ -6,6 +6,7 @@ import { TILE_SIZE } from '@core/tiles/tile';
 import type { MapWaypoint } from '@map/messages';
 
 import { send, toPosition } from './bridge';
+import { STACKING } from './stacking';
 
 const TOUCH_SIZE = 44;
 
@@ -26,7 +27,7 @@ function createMarker(bead: Bead, state: BeadState, isEditable: boolean): Marker
   const pin = marker([bead.lat, bead.lon], {
     icon: divIcon({ html: disc, className: 'centred', iconSize: [TOUCH_SIZE, TOUCH_SIZE] }),
     draggable: isEditable,
-    zIndexOffset: state === 'active' ? 1000 : 0,
+    zIndexOffset: STACKING[isEditable ? 'editable' : state],
   });
   return pin.on({
     click: () => (isEditable ? send({ type: 'beadTapped', seq }) : disc.classList.toggle('named')),

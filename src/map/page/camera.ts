@@ -1,4 +1,4 @@
-import type { LatLngBounds, Map } from 'leaflet';
+import type { FitBoundsOptions, LatLngBounds, Map } from 'leaflet';
 
 import type { Position } from '@core/geo/position';
 
@@ -7,8 +7,10 @@ import { send, toPosition } from './bridge';
 /** Close enough to show paths, and within what a full offline pack holds. */
 const STREET_ZOOM = 15;
 
-/** Keeps the beads at the route's edges in view. */
-const FIT_PADDING = 24;
+/** Keeps the beads at the route's edges clear of the chips, and of a large map's buttons. */
+const SMALL_MAP: FitBoundsOptions = { paddingTopLeft: [24, 20], paddingBottomRight: [24, 44] };
+const LARGE_MAP: FitBoundsOptions = { paddingTopLeft: [28, 84], paddingBottomRight: [76, 56] };
+const SMALL_MAP_HEIGHT = 250;
 
 export function addCamera(map: Map, routeBounds: () => LatLngBounds) {
   let mode: 'fit' | 'follow' | 'free' = 'free';
@@ -18,7 +20,7 @@ export function addCamera(map: Map, routeBounds: () => LatLngBounds) {
     const bounds = routeBounds();
     if (!bounds.isValid()) return reportView();
     map.fitBounds(bounds, {
-      padding: [FIT_PADDING, FIT_PADDING],
+      ...(map.getSize().y < SMALL_MAP_HEIGHT ? SMALL_MAP : LARGE_MAP),
       maxZoom: STREET_ZOOM + 1,
       animate: false,
     });

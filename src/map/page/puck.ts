@@ -2,6 +2,8 @@ import { circle, divIcon, DomUtil, marker, svg, type Map } from 'leaflet';
 
 import type { PuckPosition } from '@map/messages';
 
+import { STACKING } from './stacking';
+
 /** The user: a dot with a heading wedge, in a halo as wide as the fix is uncertain. */
 export function addPuck(map: Map) {
   const shape = DomUtil.create('div', 'puck');
@@ -11,7 +13,7 @@ export function addPuck(map: Map) {
     icon: divIcon({ html: shape, className: 'centred', iconSize: [64, 64] }),
     interactive: false,
     keyboard: false,
-    zIndexOffset: 2000,
+    zIndexOffset: STACKING.puck,
   });
   // A layer of its own, so that a fix does not repaint the route's canvas.
   const halo = circle([0, 0], {
