@@ -51,11 +51,11 @@ test('acceptance 10: the shipped page draws a downloaded pack once the server ha
 });
 
 test('beyond a pack’s top zoom, its tiles are enlarged', async ({ page }) => {
-  await showOffline(page, await downloadFrom(sendPicture, 13));
+  const map = await showOffline(page, await downloadFrom(sendPicture, 12));
 
-  const tile = page.locator('.slot img[src*="/13/"]').first();
+  const { width } = await page.locator('.slot img[src*="/12/"]').first().boundingBox();
 
-  expect(await tile.boundingBox()).toMatchObject({ width: 1024, height: 1024 });
+  expect(width).toBe(256 * 2 ** (map.heard('view').at(-1).zoom - 12));
 });
 
 test('the downloader names the app to the server', async () => {

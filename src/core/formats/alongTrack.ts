@@ -39,15 +39,16 @@ function nearPasses(place: Position, line: Line, totalsM: number[]): Pass[] {
   const passes: Pass[] = [];
   let hopelessUntilM = 0;
   let wasNearing = true;
-  line.forEach((from, index) => {
+  for (let index = 0; index < line.length; index += 1) {
     const legEndM = totalsM[index + 1] ?? Infinity;
-    if (legEndM < hopelessUntilM) return;
-    const { gapM, share } = closestPass(place, from, line[index + 1] ?? from);
+    if (legEndM < hopelessUntilM) continue;
+    const [from = place, to = from] = line.slice(index, index + 2);
+    const { gapM, share } = closestPass(place, from, to);
     const turnsAway = share < 1 && (share > 0 || wasNearing);
     if (turnsAway && gapM <= MAX_DETOUR_M) passes.push({ order: index + share, gapM });
     wasNearing = share === 1;
     // The line has to run at least this much further before it can come within reach.
     hopelessUntilM = legEndM + (gapM - MAX_DETOUR_M) / 2;
-  });
+  }
   return passes;
 }

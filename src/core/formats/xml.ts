@@ -17,6 +17,10 @@ const parser = new XMLParser({
   cdataPropName: CDATA,
   // Only a track point's attributes are used, and its children are most of a large file.
   stopNodes: ['..trkpt'],
+  // The line ends between those points would each become a node.
+  tagValueProcessor: (tag) => (tag === 'trkseg' ? '' : undefined),
+  // Undefined leaves a value as written, which is quicker than the default's way of doing so.
+  attributeValueProcessor: () => undefined,
   jPath: false,
 });
 
