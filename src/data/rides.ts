@@ -24,6 +24,20 @@ export async function findCurrentRide(sql: Sql): Promise<Ride | null> {
   return row ? fromRow(row) : null;
 }
 
+/** The same, for every fix: the reached list grows all day, so `known`'s serves until it changes. */
+export async function refreshCurrentRide(sql: Sql, known: Ride | null): Promise<Ride | null> {
+  const reachedSeqs = known?.reachedSeqs ?? [];
+  const [row] = await sql.all<Row & { isKnown: 0 | 1 }>(
+    `SELECT id, roadbookId, state, startedAt, progress, isKnown,
+            iif(isKnown, '[]', reachedSeqs) AS reachedSeqs
+     FROM (SELECT *, id = ? AND json_array_length(reachedSeqs) = ? AS isKnown
+           FROM rides WHERE isCurrent = 1)`,
+    [known?.id ?? '', reachedSeqs.length],
+  );
+  if (!row) return null;
+  return row.isKnown ? { ...fromRow(row), reachedSeqs } : fromRow(row);
+}
+
 export async function readRide(sql: Sql, id: string): Promise<Ride> {
   const [row] = await sql.all<Row>(`${SELECT_RIDES} WHERE id = ?`, [id]);
   if (!row) throw new Error('This ride has been deleted.');
@@ -46,7 +60,7 @@ export async function insertRide(sql: Sql, ride: Ride): Promise<void> {
   );
 }
 
-/** The reached list grows all day, so it is written only when it has changed. */
+/** The reached list is written only when it has changed. */
 export async function updateRide(sql: Sql, before: Ride, ride: Ride): Promise<void> {
   const reached = ride.reachedSeqs === before.reachedSeqs ? null : JSON.stringify(ride.reachedSeqs);
   await sql.run(

@@ -19,6 +19,17 @@ it('spends the same few statements on a late fix as on an early one', async () =
   expect(late.length).toBeLessThan(10);
 });
 
+it('does not read the reached list again while it has not grown', async () => {
+  const { app, phone } = await startRide();
+  const [first, second] = travel([at(0, 0), at(500, 0)], { startAt: phone.clock.now() });
+  await phone.location.toTask([first]);
+  const { reachedSeqs } = app.ride.store.getState().ride;
+
+  await phone.location.toTask([second]);
+
+  expect(app.ride.store.getState().ride.reachedSeqs).toBe(reachedSeqs);
+});
+
 it('keeps up with dense waypoints at speed under energy saver', async () => {
   const { phone } = await startRide({ roadbooks: [postsEvery(10, 300)] });
   const pace = { startAt: phone.clock.now(), speedMs: 35, everyS: 25 };

@@ -6,7 +6,7 @@ import type { Cue } from '@core/ride/cues';
 import type { Fix } from '@core/ride/fix';
 import { isCurrent } from '@core/ride/interruption';
 import type { Ride } from '@core/ride/ride';
-import { findCurrentRide, updateRide } from '@data/rides';
+import { refreshCurrentRide, updateRide } from '@data/rides';
 
 import { applyBatch } from './fixBatch';
 import type { RideContext, RideStore } from './store';
@@ -25,7 +25,7 @@ export function createRecorder({ database, services }: RideContext, store: RideS
 
   async function transact(update: Update): Promise<void> {
     const outcome = await database.write(async (sql) => {
-      const before = await findCurrentRide(sql);
+      const before = await refreshCurrentRide(sql, store.getState().ride);
       const after = before && (await update(before, sql));
       if (after && after.ride !== before) await updateRide(sql, before, after.ride);
       return after;
