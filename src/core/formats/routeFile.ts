@@ -43,7 +43,8 @@ export function paragraphs(...texts: string[]): string {
 
 /** NaN for a blank, which `Number` would read as 0 and so place off the coast of Africa. */
 export function readNumber(text: string | undefined): number {
-  return text?.trim() ? Number(text.replace(',', '.')) : NaN;
+  if (!text?.trim()) return NaN;
+  return Number(text) || Number(text.replace(',', '.'));
 }
 
 /** Garmin writes 1e25 for "unknown". */

@@ -16,7 +16,7 @@ const parser = new XMLParser({
   processEntities: false,
   cdataPropName: CDATA,
   // Only a track point's attributes are used, and its children are most of a large file.
-  stopNodes: ['..trkpt'],
+  stopNodes: ['gpx.trk.trkseg.trkpt'],
   // The line ends between those points would each become a node.
   tagValueProcessor: (tag) => (tag === 'trkseg' ? '' : undefined),
   // Undefined leaves a value as written, which is quicker than the default's way of doing so.
