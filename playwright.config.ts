@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './dev/tools/chromium';
@@ -17,7 +19,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
   },
   webServer: {
-    command: `npm run dev -- --port ${PORT}`,
+    // On two cores, Metro's default would leave one idle.
+    command: `npm run dev -- --port ${PORT} --max-workers ${availableParallelism()}`,
     port: PORT,
     timeout: 120_000,
     env: { CI: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
