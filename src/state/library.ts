@@ -39,6 +39,7 @@ export function createLibrary(
   return {
     add,
     list: () => database.read(listRoadbooks),
+    read: (id: string) => database.read((sql) => readRoadbook(sql, id)),
     readRoute: (id: string) => database.read((sql) => readRoute(sql, id)),
     exportGpx: (id: string) => database.read((sql) => readContent(sql, id)).then(roadbookToGpx),
 

@@ -1,4 +1,4 @@
-import type { Line } from '@core/geo/position';
+import { spotKey, type Line } from '@core/geo/position';
 import { distanceM } from '@core/geo/sphere';
 import { MAX_WAYPOINTS, type Place } from '@core/roadbook/roadbook';
 
@@ -85,9 +85,8 @@ function alongTrack(file: RouteFile, track: Line[]): Reading {
 
 function countUnused(places: Place[], waypoints: Place[]): number {
   if (places === waypoints) return 0;
-  const spot = ({ lat, lon }: Place) => `${lat},${lon}`;
-  const used = new Set(waypoints.map(spot));
-  return places.filter((place) => !used.has(spot(place))).length;
+  const used = new Set(waypoints.map(spotKey));
+  return places.filter((place) => !used.has(spotKey(place))).length;
 }
 
 function gapsM(segments: Line[]): number {

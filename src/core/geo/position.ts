@@ -39,6 +39,11 @@ export function unwrapLines(lines: Line[]): Line[] {
   return lines.map((line) => unwrapLine(line, referenceLon));
 }
 
+/** The same text for the same position, for use in a set. */
+export function spotKey({ lat, lon }: Position): string {
+  return `${lat},${lon}`;
+}
+
 export function countPoints(lines: Line[]): number {
   return lines.reduce((count, line) => count + line.length, 0);
 }

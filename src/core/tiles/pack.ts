@@ -32,6 +32,10 @@ export interface Pack extends PackChoice {
   routeVersion: number;
 }
 
+export function packFor(packs: Pack[], roadbookId: string): Pack | undefined {
+  return packs.find((pack) => pack.roadbookId === roadbookId);
+}
+
 export function isDownloading({ state }: Pack): boolean {
   return state === 'queued' || state === 'downloading';
 }

@@ -12,12 +12,12 @@ import { PackCard } from './PackCard';
 /** The offline map of one roadbook. */
 export function PackScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const stored = useStored(useApp().library.readRoute, id);
+  const stored = useStored(useApp().library.read, id);
   return (
     <Screen>
       <Header title="Offline map" onBack={router.back} />
       <Loaded data={stored}>
-        {({ roadbook }) => (
+        {(roadbook) => (
           <ScrollView contentContainerStyle={pagePadding}>
             <PackCard roadbook={roadbook} isAlone />
             <Text variant="caption" tone="textSoft">

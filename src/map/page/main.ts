@@ -1,7 +1,7 @@
 import { canvas, map as createMap } from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 
-import { unwrapLine, type Line } from '@core/geo/position';
+import { spotKey, unwrapLine, type Line } from '@core/geo/position';
 import type { MapLook, MapWaypoint, ToPage } from '@map/messages';
 
 import { addBeads } from './beads';
@@ -53,8 +53,8 @@ function showRoute(waypoints: MapWaypoint[], isEditable: boolean): void {
   beads.setWaypoints(waypoints, isEditable);
 
   // A waypoint that was typed in can be anywhere on Earth.
-  const known = new Set(world.waypoints.map(({ lat, lon }) => `${lat},${lon}`));
-  const fresh = waypoints.find(({ lat, lon }) => !known.has(`${lat},${lon}`));
+  const known = new Set(world.waypoints.map(spotKey));
+  const fresh = waypoints.find((waypoint) => !known.has(spotKey(waypoint)));
   if (fresh && isEditable) camera.reveal(fresh);
   world.waypoints = waypoints;
 }

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 import type { Services } from '@core/ports/services';
 import { causeOf } from '@core/result';
-import { MIN_PACK_ZOOM, type Pack, type PackChoice } from '@core/tiles/pack';
+import { MIN_PACK_ZOOM, packFor, type Pack, type PackChoice } from '@core/tiles/pack';
 import { packBbox } from '@core/tiles/plan';
 import type { Database } from '@data/database';
 import { linesOf, readRoute } from '@state/route';
@@ -25,8 +25,7 @@ export function createPacks(services: Services, database: Database) {
   const shelf = createShelf(database, services.tileStore);
   const queue = pLimit(1);
   const downloads = new Map<string, Download>();
-  const packOf = (roadbookId: string) =>
-    shelf.store.getState().packs.find((pack) => pack.roadbookId === roadbookId);
+  const packOf = (roadbookId: string) => packFor(shelf.store.getState().packs, roadbookId);
 
   async function run(job: Job): Promise<void> {
     // A locked screen suspends the app, and would fail the download.
