@@ -74,6 +74,16 @@ test('following keeps the position in the middle', async ({ page }) => {
   expect(x + width / 2).toBeCloseTo(CENTRE.x, -0.5);
 });
 
+test('outside a ride, a bead lies over the user’s own dot', async ({ page }) => {
+  const map = await show(page, [gate]);
+  const layerOf = (selector) =>
+    page.locator(selector).evaluate((shape) => Number(shape.parentElement.style.zIndex));
+
+  await map.tell({ type: 'position', position: { ...gate, accuracyM: 5 } });
+
+  expect(await layerOf('.bead')).toBeGreaterThan(await layerOf('.puck'));
+});
+
 test('a message on the window, as iOS sends it, is heard once', async ({ page }) => {
   const map = await show(page, [gate]);
 

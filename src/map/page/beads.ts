@@ -27,7 +27,6 @@ function createMarker(bead: Bead, state: BeadState, isEditable: boolean): Marker
   const pin = marker([bead.lat, bead.lon], {
     icon: divIcon({ html: disc, className: 'centred', iconSize: [TOUCH_SIZE, TOUCH_SIZE] }),
     draggable: isEditable,
-    zIndexOffset: STACKING[isEditable ? 'editable' : state],
   });
   return pin.on({
     click: () => (isEditable ? send({ type: 'beadTapped', seq }) : disc.classList.toggle('named')),
@@ -72,7 +71,8 @@ export function addBeads(map: LeafletMap) {
     for (const bead of spacedInView(map, [...mustShow.filter((each) => !!each), ...beads])) {
       const state = beadState(progress, bead.seq);
       const key = [bead.seq, bead.lat, bead.lon, state, bead.name].join();
-      wanted.set(key, drawn.get(key) ?? createMarker(bead, state, isEditable).addTo(map));
+      const pin = drawn.get(key) ?? createMarker(bead, state, isEditable).addTo(map);
+      wanted.set(key, pin.setZIndexOffset(STACKING[progress ? state : 'outsideRide']));
     }
     drawn.forEach((pin, key) => wanted.has(key) || pin.remove());
     drawn = wanted;
