@@ -17,7 +17,7 @@ interface Bead extends MapWaypoint, WorldPoint {
   seq: number;
 }
 
-function createMarker(bead: Bead, state: BeadState, isEditable: boolean): Marker {
+function createMarker(bead: Bead, state: BeadState, layer: number, isEditable: boolean): Marker {
   const { seq } = bead;
   const disc = DomUtil.create('div', `bead ${state}`);
   // Leaflet would render a string as HTML.
@@ -27,6 +27,7 @@ function createMarker(bead: Bead, state: BeadState, isEditable: boolean): Marker
   const pin = marker([bead.lat, bead.lon], {
     icon: divIcon({ html: disc, className: 'centred', iconSize: [TOUCH_SIZE, TOUCH_SIZE] }),
     draggable: isEditable,
+    zIndexOffset: layer,
   });
   return pin.on({
     click: () => (isEditable ? send({ type: 'beadTapped', seq }) : disc.classList.toggle('named')),
@@ -70,9 +71,9 @@ export function addBeads(map: LeafletMap) {
     const wanted = new Map<string, Marker>();
     for (const bead of spacedInView(map, [...mustShow.filter((each) => !!each), ...beads])) {
       const state = beadState(progress, bead.seq);
-      const key = [bead.seq, bead.lat, bead.lon, state, bead.name].join();
-      const pin = drawn.get(key) ?? createMarker(bead, state, isEditable).addTo(map);
-      wanted.set(key, pin.setZIndexOffset(STACKING[progress ? state : 'outsideRide']));
+      const layer = STACKING[progress ? state : 'outsideRide'];
+      const key = [bead.seq, bead.lat, bead.lon, state, layer, bead.name].join();
+      wanted.set(key, drawn.get(key) ?? createMarker(bead, state, layer, isEditable).addTo(map));
     }
     drawn.forEach((pin, key) => wanted.has(key) || pin.remove());
     drawn = wanted;
